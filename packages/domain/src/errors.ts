@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+/** Every code that the API refuses with, and its HTTP status. */
+export const REFUSAL_STATUS = {
+  BAD_REQUEST: 400,
+  SIGN_IN_NEEDED: 401,
+  NOT_FOUND: 404,
+  EDIT_CONFLICT: 409,
+  TOO_LARGE: 413,
+  RATE_LIMITED: 429,
+  INTERNAL: 500,
+  UNAVAILABLE: 503,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
+  message: z.string(),
+  traceId: z.string(),
+  /** What is wrong with each named input. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+export type RefusalBody = z.infer<typeof refusalSchema>;

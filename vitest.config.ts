@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages,backend,scripts,apps/console}/**/__tests__/**/*.test.ts'],
-    globalSetup: 'backend/src/testing/prepare-databases.ts',
+    globalSetup: 'backend/src/testing/prepare-tests.ts',
     setupFiles: 'scripts/seed-property-tests.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,0 +1,42 @@
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"date" text NOT NULL,
+	"name_th" text NOT NULL,
+	"name_en" text NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "holidays_date_unique" UNIQUE("date"),
+	CONSTRAINT "holidays_date" CHECK ("holidays"."date" ~ '^([0-9]{4}-)?[0-9]{2}-[0-9]{2}$' and right('2024-' || "holidays"."date", 10)::date is not null),
+	CONSTRAINT "holidays_names" CHECK (char_length("holidays"."name_th") between 1 and 100 and char_length("holidays"."name_en") between 1 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "providers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ref" text DEFAULT gen_random_uuid()::text NOT NULL,
+	"name_th" text DEFAULT '' NOT NULL,
+	"name_en" text DEFAULT '' NOT NULL,
+	"categories" text[] NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"district" text DEFAULT '' NOT NULL,
+	"province" text DEFAULT '' NOT NULL,
+	"district_guessed" boolean DEFAULT false NOT NULL,
+	"phone" text,
+	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"is_24h" boolean DEFAULT false NOT NULL,
+	"closed_on_holidays" boolean DEFAULT false NOT NULL,
+	"special_hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"hours_text" text DEFAULT '' NOT NULL,
+	"checked_on" date,
+	"source" text DEFAULT '' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "providers_ref_unique" UNIQUE("ref"),
+	CONSTRAINT "providers_have_a_name" CHECK (btrim("providers"."name_th" || "providers"."name_en") <> ''),
+	CONSTRAINT "providers_categories" CHECK (cardinality("providers"."categories") > 0 and "providers"."categories" <@ array['hospital', 'specialist', 'h24', 'emergency', 'blood', 'grooming', 'boarding', 'shop', 'pool', 'cafe', 'restaurant', 'mall']::text[]),
+	CONSTRAINT "providers_in_thailand" CHECK ("providers"."lat" between 5.5 and 20.5 and "providers"."lng" between 97.3 and 105.7),
+	CONSTRAINT "providers_phone" CHECK ("providers"."phone" ~ '^\+[1-9][0-9]{5,14}(\u003bext=[0-9]{1,8})?$'),
+	CONSTRAINT "providers_text_lengths" CHECK (char_length("providers"."name_th") <= 200 and char_length("providers"."name_en") <= 200 and char_length("providers"."address") <= 300 and char_length("providers"."district") <= 100 and char_length("providers"."province") <= 100 and char_length("providers"."hours_text") <= 500 and char_length("providers"."source") <= 300)
+);

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import fastifySwagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from '../core/feature';
+import { replyWithError } from './error-replies';
+import { FEATURES } from './features';
+import { webApps } from './web-apps';
+
+const SAFE_TRACE_ID = /^[\w.-]{1,64}$/;
+const BODY_LIMIT_BYTES = 256 * 1024;
+
+/** `prepare` runs before any route is added, so that its hooks reach them all. */
+export async function createServer(
+  context: ServerContext,
+  prepare?: (server: FastifyInstance) => void,
+): Promise<FastifyInstance> {
+  const server = Fastify({
+    logger: { level: context.settings.LOG_LEVEL },
+    // The stock request lines hold the whole address, with the user's position in it.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: replyWithError,
+    genReqId: ({ headers }) => {
+      const given = headers['x-trace-id'];
+      return typeof given === 'string' && SAFE_TRACE_ID.test(given) ? given : randomUUID();
+    },
+  });
+  server
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(replyWithError);
+  prepare?.(server);
+
+  await server.register(fastifySwagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Pet Care Vet Locator', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/v1/openapi.json', { schema: { hide: true } }, async () => server.swagger());
+  for (const feature of FEATURES) await server.register(feature, { ...context });
+  await webApps(server);
+  return server;
+}

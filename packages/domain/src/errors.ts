@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const REFUSAL_STATUS = {
   BAD_REQUEST: 400,
   SIGN_IN_NEEDED: 401,
+  WRONG_PASSWORD: 401,
   NOT_FOUND: 404,
   EDIT_CONFLICT: 409,
   TOO_LARGE: 413,

@@ -1,0 +1,2 @@
+export { default } from '@/navigation/root-layout';
+export { default as ErrorBoundary } from '@/screens/crash-screen';

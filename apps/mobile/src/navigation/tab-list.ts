@@ -1,0 +1,8 @@
+import type { ParseKeys } from 'i18next';
+
+import type { IconName } from '@/design/icon-symbols';
+
+/** In the order shown. `route` is the file's name in `app/(tabs)`. */
+export const TAB_LIST = [
+  { route: 'profile', title: 'common.tabs.profile', icon: 'profile' },
+] as const satisfies { route: string; title: ParseKeys; icon: IconName }[];

@@ -3,8 +3,10 @@ export class UnclearHours extends Error {}
 
 export interface WrittenTime {
   hour: number;
-  minute: number;
-  half: 'am' | 'pm' | undefined;
+  /** Absent for a bare hour. */
+  minute: number | undefined;
+  /** `a` for a.m. and `p` for p.m. */
+  half: 'a' | 'p' | undefined;
   /** Written with two digits, as only a 24-hour clock writes a small hour. */
   padded: boolean;
 }
@@ -76,15 +78,15 @@ function wordAt(text: string, start: number): { word: Word | undefined; end: num
     if (pattern.test(text)) return { word, end: pattern.lastIndex };
   }
   TIME.lastIndex = start;
-  const [, hour, minute = 0, half] = TIME.exec(text) ?? [];
+  const [, hour, minute, half] = TIME.exec(text) ?? [];
   if (hour === undefined)
     throw new UnclearHours(`"${text.slice(start, start + 20).trim()}" is not a weekday or a time`);
   const time: WrittenTime = {
     hour: Number(hour),
-    minute: Number(minute),
-    half: half && (half === 'a' ? 'am' : 'pm'),
+    minute: minute === undefined ? undefined : Number(minute),
+    half: half as WrittenTime['half'],
     padded: hour.length === 2,
-  } as WrittenTime;
+  };
   return { word: { kind: 't', time }, end: TIME.lastIndex };
 }
 

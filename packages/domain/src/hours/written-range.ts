@@ -5,29 +5,29 @@ import type { Span } from './timetable';
 const HOUR = 60;
 const NOON = 12 * HOUR;
 
-function minutesOf({ hour, minute, half }: WrittenTime): number {
-  if (minute >= HOUR || (half && hour > (half === 'am' ? 12 : 23)))
+function minutesOf({ hour, minute = 0, half }: WrittenTime): number {
+  if (minute >= HOUR || (half && hour > (half === 'a' ? 12 : 23)))
     throw new UnclearHours('a time is not on the clock');
-  return (half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour) * HOUR + minute;
+  return (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * HOUR + minute;
 }
 
 /** In "9-5pm" and "1-5pm" the opening time leans on the closing time's half of the day. */
 function impliedHalf(from: WrittenTime, to: WrittenTime): WrittenTime['half'] {
   if (from.half || !to.half || from.hour > 12) return from.half;
   const sameHalf = from.hour % 12 < to.hour % 12;
-  if (to.half === 'pm' && !sameHalf) return 'am';
-  if (sameHalf && (to.half === 'am' || from.hour % 12 <= 5)) return to.half;
+  if (to.half === 'p' && !sameHalf) return 'a';
+  if (sameHalf && (to.half === 'a' || from.hour % 12 <= 5)) return to.half;
   throw new UnclearHours('an opening time could be morning or evening');
 }
 
-/** Whether the writer may have meant a 12-hour clock, as in "10:00-5:00", "2:00-6:00" or "18:00-12:00". */
+/** Whether the writer may have meant a 12-hour clock, as in "10:00-5:00", "2:00-6:00", "7-11" or "18:00-12:00". */
 function mayBeTwelveHour(from: WrittenTime, to: WrittenTime, opens: number, closes: number): boolean {
   if (closes < opens) {
     if (closes < HOUR || closes + NOON <= opens) return closes >= 11 * HOUR;
     return !(to.padded || to.half) || closes > (opens > NOON ? 10 : 4) * HOUR;
   }
   if (to.half) return false;
-  if (from.half) return closes < NOON;
+  if (from.half || to.minute === undefined) return closes < NOON;
   if (!from.padded && from.hour > 0 && opens < (closes < NOON ? 7 : 4) * HOUR) return true;
   return opens >= 7 * HOUR && closes < NOON && closes - opens < 2 * HOUR;
 }

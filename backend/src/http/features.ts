@@ -1,4 +1,6 @@
+import { accountRoutes } from '../accounts/account-routes';
+import { signInRoutes } from '../accounts/sign-in-routes';
 import type { Feature } from '../core/feature';
 import { healthRoutes } from './health-routes';
 
-export const FEATURES: Feature[] = [healthRoutes];
+export const FEATURES: Feature[] = [healthRoutes, signInRoutes, accountRoutes];

@@ -11,6 +11,15 @@ export const accountSchema = z.object({
 
 export type Account = z.infer<typeof accountSchema>;
 
+export const preferencesSchema = accountSchema.pick({ language: true, newsOptIn: true }).partial();
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
 export const sessionSchema = z.object({ token: z.string(), user: accountSchema });
 
 export type Session = z.infer<typeof sessionSchema>;
+
+/** The same in both languages. */
+export const DELETE_WORD = 'DELETE';
+
+export const deletionSchema = z.object({ confirm: z.literal(DELETE_WORD) });

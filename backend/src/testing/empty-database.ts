@@ -7,9 +7,10 @@ import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 
+import { connect } from '../database/connect';
 import type { Connection } from '../database/database';
-import { migrateEmbedded } from '../database/embedded';
-import { connectPostgres } from '../database/postgres';
+import { onPglite } from '../database/embedded';
+import { migrate } from '../database/migrate';
 import { MIGRATIONS_DIR } from '../paths';
 
 /** A migrated database's files, kept between runs because making one takes seconds and loading it does not. */
@@ -18,11 +19,11 @@ export async function migratedSnapshot(): Promise<string> {
   const file = join(
     MIGRATIONS_DIR,
     '../../node_modules/.cache/petcare',
-    `${createHash('sha256').update(migrations).digest('hex')}.tar`,
+    `${createHash('sha256').update(migrations).digest('base64url')}.tar`,
   );
   if (!existsSync(file)) {
     const client = await PGlite.create();
-    await migrateEmbedded(client);
+    await migrate(onPglite(client));
     const draft = `${file}.${process.pid}`;
     await mkdir(dirname(file), { recursive: true });
     await writeFile(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
@@ -45,7 +46,7 @@ export async function newPostgresDatabase(serverUrl: string): Promise<string> {
 /** A migrated database of its own: in memory, or on the server in TEST_POSTGRES_URL. */
 export async function emptyDatabase(): Promise<Connection> {
   const serverUrl = process.env.TEST_POSTGRES_URL;
-  if (serverUrl) return connectPostgres(await newPostgresDatabase(serverUrl));
+  if (serverUrl) return connect({ DATABASE_URL: await newPostgresDatabase(serverUrl), DATA_DIR: '' });
   const client = await PGlite.create({ loadDataDir: new Blob([await readFile(await migratedSnapshot())]) });
-  return { database: await migrateEmbedded(client), close: () => client.close() };
+  return { database: onPglite(client), close: () => client.close() };
 }

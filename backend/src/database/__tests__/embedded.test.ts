@@ -6,13 +6,13 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { providers } from '../../providers/tables';
 import { spawnPetcare } from '../../testing/petcare-process';
-import { openEmbedded } from '../embedded';
+import { connect } from '../connect';
 
 test.skipIf(process.env.TEST_POSTGRES_URL)(
   'the embedded database flushes each commit and keeps other processes out',
   async () => {
     const folder = fs.mkdtempSync(join(tmpdir(), 'petcare-'));
-    const { database, close } = await openEmbedded(folder);
+    const { database, close } = await connect({ DATA_DIR: folder });
     onTestFinished(async () => {
       await close();
       fs.rmSync(folder, { recursive: true });

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import fastifySwagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from '../core/feature';
 import { replyWithError } from './error-replies';
 import { FEATURES } from './features';
+import { RequestLog } from './request-log';
 import { webApps } from './web-apps';
 
 const SAFE_TRACE_ID = /^[\w.-]{1,64}$/;
 const BODY_LIMIT_BYTES = 256 * 1024;
+const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
 /** `prepare` runs before any route is added, so that its hooks reach them all. */
 export async function createServer(
@@ -19,8 +21,11 @@ export async function createServer(
 ): Promise<FastifyInstance> {
   const server = Fastify({
     logger: { level: context.settings.LOG_LEVEL },
-    // The stock request lines hold the whole address, with the user's position in it.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLog(),
+    trustProxy: context.settings.TRUST_PROXY ?? false,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    // While closing, requests on open connections are still answered, in the usual shape.
+    return503OnClosing: false,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: replyWithError,
     genReqId: ({ headers }) => {
@@ -32,6 +37,10 @@ export async function createServer(
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(replyWithError);
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+    done();
+  });
   prepare?.(server);
 
   await server.register(fastifySwagger, {
@@ -40,6 +49,6 @@ export async function createServer(
   });
   server.get('/v1/openapi.json', { schema: { hide: true } }, async () => server.swagger());
   for (const feature of FEATURES) await server.register(feature, { ...context });
-  await webApps(server);
+  await server.register(webApps);
   return server;
 }

@@ -2,6 +2,7 @@ import { REFUSAL_STATUS, type RefusalBody } from '@petcare/domain/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { Refusal } from '../core/refusal';
+import { isDatabaseOutage } from '../database/outage';
 
 const MAX_FIELDS_NAMED = 20;
 
@@ -31,9 +32,11 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   let refusal = asRefusal(error);
   if (!refusal) {
     // Drizzle's wrapper quotes the query's values, which may be private.
-    const { name, message, stack } = error.cause instanceof Error ? error.cause : error;
-    request.log.error({ failure: { name, message, stack } }, 'request failed');
-    refusal = new Refusal('INTERNAL', 'Something went wrong on the server.');
+    const cause = error.cause instanceof Error ? error.cause : error;
+    request.log.error({ failure: cause.stack }, 'request failed');
+    refusal = isDatabaseOutage(cause)
+      ? new Refusal('UNAVAILABLE', 'The database is not answering. Try again shortly.')
+      : new Refusal('INTERNAL', 'Something went wrong on the server.');
   }
   const body: RefusalBody = {
     code: refusal.code,

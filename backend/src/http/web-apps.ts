@@ -1,5 +1,6 @@
 import { sep } from 'node:path';
 
+import fastifyHelmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -9,8 +10,25 @@ import { CONSOLE_DIR, WEB_APP_DIR } from '../paths';
 // Both bundlers put a content hash in the name of every file in these folders.
 const HASHED_FOLDERS = [`${sep}_expo${sep}`, `${sep}assets${sep}`];
 
+const PAGE_POLICY = {
+  // The base map's host and the API's address are chosen when the app is built.
+  connectSrc: ["'self'", 'https:', 'blob:', 'data:'],
+  imgSrc: ["'self'", 'https:', 'blob:', 'data:'],
+  fontSrc: ["'self'", 'data:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  workerSrc: ["'self'", 'blob:'],
+  // It would break a trial over plain HTTP on a local network.
+  upgradeInsecureRequests: null,
+};
+
 /** Serves the browser app and the console. Both route in the browser, so any page address gets their index. */
 export async function webApps(server: FastifyInstance): Promise<void> {
+  await server.register(fastifyHelmet, {
+    contentSecurityPolicy: { directives: PAGE_POLICY },
+    // A Mapbox token restricted to a site is checked against the origin. The path, with its position, stays private.
+    referrerPolicy: { policy: 'strict-origin' },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   for (const [prefix, root] of [
     ['/', WEB_APP_DIR],
     ['/admin/', CONSOLE_DIR],

@@ -39,3 +39,13 @@ test('bad settings are named together, without their values', () => {
   const read = () => readSettings({ PORT: 'eighty', DATABASE_URL: 'mysql://user:secret@db' });
   expect(read).toThrow(/PORT: must be a number\n {2}DATABASE_URL: must start with postgres:\/\/$/);
 });
+
+test('pages get a content policy, and API replies are never stored or sniffed', async () => {
+  expect((await standIn.server.inject('/providers/1')).headers['content-security-policy']).toContain(
+    "script-src 'self';",
+  );
+  expect((await standIn.server.inject('/health')).headers).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+});

@@ -12,10 +12,21 @@ program
   .option('--dev', 'write one-time sign-in codes to the log')
   .action(async (options) => (await import('./commands/serve')).serve(options));
 
+program
+  .command('backup <file>')
+  .description('copy the whole database to a file')
+  .action(async (file) => (await import('./commands/backup')).backUp(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a new, empty database of either kind')
+  .action(async (file) => (await import('./commands/backup')).restore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
+  // An error from the operating system, such as a missing folder, already names its cause.
+  if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -22,6 +22,20 @@ program
   .description('load a backup into a new, empty database of either kind')
   .action(async (file) => (await import('./commands/backup')).restore(file));
 
+const admin = program.command('admin').description('manage console accounts');
+
+admin
+  .command('add <email>')
+  .description(
+    'make a console account, or reset its password; asks for the password, or reads standard input',
+  )
+  .action(async (email) => (await import('./commands/admin')).addAdminCommand(email));
+
+admin
+  .command('remove <email>')
+  .description('delete a console account and end its sessions')
+  .action(async (email) => (await import('./commands/admin')).removeAdminCommand(email));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,7 @@
-import { Admin } from 'react-admin';
+import './without-eval';
+
 import { createRoot } from 'react-dom/client';
 
-createRoot(document.getElementById('root')!).render(<Admin disableTelemetry />);
+import { ConsoleApp } from './console-app';
+
+createRoot(document.getElementById('root')!).render(<ConsoleApp />);

@@ -4,6 +4,7 @@ import fastifySwagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { guardAdminRoutes } from '../admin/guard';
 import type { ServerContext } from '../core/feature';
 import { replyWithError } from './error-replies';
 import { FEATURES } from './features';
@@ -42,6 +43,7 @@ export async function createServer(
     done();
   });
   prepare?.(server);
+  guardAdminRoutes(server, context);
 
   await server.register(fastifySwagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Pet Care Vet Locator', version: '1' } },

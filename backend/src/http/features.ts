@@ -1,6 +1,7 @@
 import { accountRoutes } from '../accounts/account-routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
+import { ADMIN_FEATURES } from '../admin/features';
 import type { Feature } from '../core/feature';
 import { healthRoutes } from './health-routes';
 
-export const FEATURES: Feature[] = [healthRoutes, signInRoutes, accountRoutes];
+export const FEATURES: Feature[] = [healthRoutes, signInRoutes, accountRoutes, ...ADMIN_FEATURES];

@@ -1,0 +1,13 @@
+@font-face {
+  font-family: 'Noto Sans Thai';
+  font-weight: 400;
+  font-display: swap;
+  src: url('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Noto Sans Thai';
+  font-weight: 500 700;
+  font-display: swap;
+  src: url('@expo-google-fonts/noto-sans-thai/600SemiBold/NotoSansThai_600SemiBold.ttf');
+}

@@ -1,0 +1,12 @@
+import type { Feature } from '../core/feature';
+import { changeLogResource } from './change-log-resource';
+import { holidayResource } from './holiday-resource';
+import { providerResource } from './provider-resource';
+import { adminSessionRoutes } from './session-routes';
+
+export const ADMIN_FEATURES: Feature[] = [
+  adminSessionRoutes,
+  providerResource,
+  holidayResource,
+  changeLogResource,
+];

@@ -1,0 +1,4 @@
+import { PROVIDER_EDITING } from './provider-changes';
+import { editableResource } from './resource-routes';
+
+export const providerResource = editableResource(PROVIDER_EDITING);

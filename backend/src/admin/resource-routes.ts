@@ -1,0 +1,121 @@
+import { textSchema } from '@petcare/domain/text-schema';
+import { and, asc, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Feature } from '../core/feature';
+import type { Database } from '../database/database';
+import { ADMIN_PATH, authorOf } from './guard';
+import { type EditableResource, recordChanges, type RevisedTable } from './record-changes';
+import { fieldsOf, readRecord, type RecordId, type Resource } from './resource';
+
+const MAX_PAGE_SIZE = 100;
+const MAX_PAGE = 100_000;
+const MAX_TEXT = 200;
+
+const revisionSchema = z.object({ revision: z.int32() });
+
+function idSchema({ table }: Resource): z.ZodType<RecordId> {
+  if (table.id.columnType === 'PgUUID') return z.guid();
+  return table.id.dataType === 'number' ? z.coerce.number().int() : textSchema(MAX_TEXT, 1);
+}
+
+async function searchFor(text: string, { search }: Resource, database: Database): Promise<SQL | undefined> {
+  if (!text || !search) return undefined;
+  if (!Array.isArray(search)) return search(text, database);
+  return sql`strpos(lower(concat_ws(' ', ${sql.join(search, sql`, `)})), lower(${text})) > 0`;
+}
+
+/** `GET /v1/admin/NAME`, with search, filters, order and paging, and `GET /v1/admin/NAME/:id`. */
+export function readableResource(resource: Resource): Feature {
+  const { name, table, sortable, filters = {} } = resource;
+  const fields = fieldsOf(resource);
+  const id = idSchema(resource);
+  const querystring = z.object({
+    ...z.object(filters).partial().shape,
+    page: z.coerce.number().int().min(1).max(MAX_PAGE).default(1),
+    perPage: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(25),
+    // React-admin sorts by id wherever it is told nothing else.
+    sort: z.enum([...sortable, 'id']).default(sortable[0]),
+    order: z.enum(['ASC', 'DESC']).default('ASC'),
+    q: textSchema(MAX_TEXT).default(''),
+    ids: z
+      .string()
+      .transform((list): unknown[] => list.split(','))
+      .pipe(z.array(id).max(MAX_PAGE_SIZE))
+      .optional(),
+  });
+
+  return async (server, { database }) => {
+    server.get(
+      `${ADMIN_PATH}/${name}`,
+      { schema: { summary: `List ${name}`, querystring } },
+      async ({ query }) => {
+        const { page, perPage, sort, order, q, ids, ...conditions } = query;
+        const where = and(
+          ids && inArray(table.id, ids),
+          await searchFor(q, resource, database),
+          ...Object.values<SQL | undefined>(conditions),
+        );
+        const direction = order === 'ASC' ? asc : desc;
+        const items = await database
+          .select(fields)
+          .from(table)
+          .where(where)
+          .orderBy(direction(fields[sort]!), direction(table.id))
+          .limit(perPage)
+          .offset((page - 1) * perPage);
+        const wholeList = page === 1 && items.length < perPage;
+        return { items, total: wholeList ? items.length : await database.$count(table, where) };
+      },
+    );
+
+    server.get(
+      `${ADMIN_PATH}/${name}/:id`,
+      { schema: { summary: `Read one of the ${name}`, params: z.object({ id }) } },
+      async ({ params }) => readRecord(database, resource, params.id),
+    );
+  };
+}
+
+/** The reading routes, and `POST`, `PUT` and, if allowed, `DELETE`. The last two name the revision they were made from. */
+export function editableResource<Table extends RevisedTable, Input extends object>(
+  resource: EditableResource<Table, Input>,
+): Feature {
+  const path = `${ADMIN_PATH}/${resource.name}`;
+  const params = z.object({ id: idSchema(resource) });
+  const input: z.ZodType<object> = resource.input;
+
+  return async (server, context) => {
+    const { database } = context;
+    await readableResource(resource)(server, context);
+
+    server.post(
+      path,
+      { schema: { summary: `Add to ${resource.name}`, body: input } },
+      async (request, reply) => {
+        const record = await recordChanges(database, authorOf(request), resource).create(
+          request.body as Input,
+        );
+        return reply.status(201).send(record);
+      },
+    );
+
+    server.put(
+      `${path}/:id`,
+      { schema: { summary: `Change one of the ${resource.name}`, params, body: input.and(revisionSchema) } },
+      async (request) => {
+        const { revision, ...values } = request.body;
+        const target = { id: request.params.id, revision };
+        return recordChanges(database, authorOf(request), resource).update(target, () => values as Input);
+      },
+    );
+
+    if (!resource.deletable) return;
+    server.delete(
+      `${path}/:id`,
+      { schema: { summary: `Delete one of the ${resource.name}`, params, body: revisionSchema } },
+      async (request) =>
+        recordChanges(database, authorOf(request), resource).remove({ ...request.params, ...request.body }),
+    );
+  };
+}

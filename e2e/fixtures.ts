@@ -8,6 +8,7 @@ export { expect };
 /** Each worker has one server. Its switches are reset after a test; its rows stay, so make your own. */
 export const test = base.extend<{ standIn: StandIn }, { workerStandIn: StandIn }>({
   workerStandIn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies.
     async ({}, use) => {
       const standIn = await startStandIn();
       await use(standIn);

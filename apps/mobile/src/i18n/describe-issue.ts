@@ -26,7 +26,7 @@ export function describeIssue(t: TFunction, issue: z.core.$ZodIssue): string {
       if (issue.expected === 'int') return t('validation.wholeNumber');
       return t(issue.expected === 'number' ? 'validation.number' : 'validation.invalid');
     case 'invalid_format':
-      if (issue.format === 'email') return t('validation.email');
+      if (issue.path.at(-1) === 'email') return t('validation.email');
       return t(issue.format === 'date' ? 'validation.date' : 'validation.invalid');
     default:
       return t('validation.invalid');

@@ -1,11 +1,13 @@
 import { account } from './topics/account';
 import { common } from './topics/common';
+import { profile } from './topics/profile';
 import { refusals } from './topics/refusals';
 import { validation } from './topics/validation';
 
 export const TOPICS = {
   account,
   common,
+  profile,
   refusals,
   validation,
 };

@@ -36,6 +36,7 @@ export default function RootLayout(): ReactElement | null {
         <StatusBar style="auto" />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="sign-in" options={{ presentation: 'modal' }} />
         </Stack>
         <ToastHost />
       </ThemeProvider>

@@ -1,10 +1,11 @@
 import { sessionSchema, type Session } from '@petcare/domain/accounts/account';
 
+import { createTurns } from './in-turn';
 import { readSecret, writeSecret } from './secret-storage';
 
 const KEY = 'session.v1';
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 export async function readStoredSession(): Promise<Session | undefined> {
   return sessionSchema.safeParse(JSON.parse((await readSecret(KEY)) ?? 'null')).data;
@@ -12,7 +13,5 @@ export async function readStoredSession(): Promise<Session | undefined> {
 
 /** Writes go in order, so that a slow save cannot undo a later sign-out. */
 export function storeSession(session: Session | undefined): Promise<void> {
-  const write = lastWrite.then(() => writeSecret(KEY, session ? JSON.stringify(session) : null));
-  lastWrite = write.catch(() => undefined);
-  return write;
+  return inTurn(() => writeSecret(KEY, session ? JSON.stringify(session) : null));
 }

@@ -5,6 +5,10 @@ export function holdAction(action: () => unknown): void {
   pending = action;
 }
 
+export function isHoldingAction(): boolean {
+  return !!pending;
+}
+
 export function takeHeldAction(): (() => unknown) | undefined {
   const action = pending;
   pending = undefined;

@@ -25,6 +25,7 @@ interface SessionEvent {
 
 type SessionListener = (event: SessionEvent) => unknown;
 
+let token: string | undefined;
 const listeners = new Set<SessionListener>();
 
 /** A listener's promise is awaited, except on `signed-in`, which must not hold up the first screen. */
@@ -33,11 +34,13 @@ export function onSessionEvent(listener: SessionListener): () => void {
   return () => listeners.delete(listener);
 }
 
-async function announce(event: SessionEvent): Promise<void> {
+export async function announce(event: SessionEvent): Promise<void> {
   await Promise.allSettled([...listeners].map(async (listener) => listener(event)));
 }
 
-function activate({ token, user }: Session): void {
+function activate(session: Session): void {
+  const { user } = session;
+  token = session.token;
   setBearer({ token, onRejected: () => void endSession('expired') });
   useSession.setState({ user, expired: false });
   void announce({ type: 'signed-in', user });
@@ -53,9 +56,17 @@ export async function beginSession(session: Session): Promise<void> {
   activate(session);
 }
 
+/** Takes in the server's latest word on the signed-in user. */
+export async function updateUser(user: Account): Promise<void> {
+  if (!token) return;
+  useSession.setState({ user });
+  await storeSession({ token, user });
+}
+
 export async function endSession(type: SessionEnd): Promise<void> {
   const { user } = useSession.getState();
   if (!user) return;
+  token = undefined;
   setBearer(undefined);
   useSession.setState({ user: null, expired: type === 'expired' });
   await Promise.all([storeSession(undefined), announce({ type, user })]);

@@ -28,6 +28,8 @@ export async function createServer(
     // While closing, requests on open connections are still answered, in the usual shape.
     return503OnClosing: false,
     bodyLimit: BODY_LIMIT_BYTES,
+    // The directory loads before the server listens, and a large one takes seconds.
+    pluginTimeout: 0,
     frameworkErrors: replyWithError,
     genReqId: ({ headers }) => {
       const given = headers['x-trace-id'];

@@ -2,6 +2,13 @@ import { accountRoutes } from '../accounts/account-routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
 import { ADMIN_FEATURES } from '../admin/features';
 import type { Feature } from '../core/feature';
+import { directoryFeature } from '../providers/directory-feature';
 import { healthRoutes } from './health-routes';
 
-export const FEATURES: Feature[] = [healthRoutes, signInRoutes, accountRoutes, ...ADMIN_FEATURES];
+export const FEATURES: Feature[] = [
+  healthRoutes,
+  directoryFeature,
+  signInRoutes,
+  accountRoutes,
+  ...ADMIN_FEATURES,
+];

@@ -10,8 +10,10 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  customType,
   date,
   doublePrecision,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -24,6 +26,7 @@ import { constant, textArray } from '../database/constraints';
 const { south, north, west, east } = THAILAND_BOUNDS;
 const limits = PROVIDER_TEXT_LIMITS;
 
+/** The migration named `directory_triggers` adds the checks on `hours` and `special_hours`. */
 export const providers = pgTable(
   'providers',
   {
@@ -61,12 +64,13 @@ export const providers = pgTable(
     check('providers_have_a_name', sql`btrim(${table.nameTh} || ${table.nameEn}) <> ''`),
     check(
       'providers_categories',
-      sql`cardinality(${table.categories}) > 0 and ${table.categories} <@ ${textArray(CATEGORIES)}`,
+      sql`cardinality(${table.categories}) between 1 and ${constant(CATEGORIES.length)} and array_ndims(${table.categories}) = 1 and ${table.categories} <@ ${textArray(CATEGORIES)}`,
     ),
     check(
       'providers_in_thailand',
       sql`${table.lat} between ${constant(south)} and ${constant(north)} and ${table.lng} between ${constant(west)} and ${constant(east)}`,
     ),
+    check('providers_checked_on', sql`${table.checkedOn} between '0001-01-01' and '9999-12-31'`),
     check('providers_phone', sql`${table.phone} ~ ${constant(PHONE_PATTERN)}`),
     check(
       'providers_text_lengths',
@@ -86,6 +90,15 @@ export const providers = pgTable(
       ),
     ),
   ],
+);
+
+const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+
+/** The last transaction that wrote or deleted each provider. Triggers keep it, so no edit can go unnoticed. */
+export const providerChanges = pgTable(
+  'provider_changes',
+  { providerId: uuid().primaryKey(), changedIn: transactionId().notNull() },
+  (table) => [index().on(table.changedIn)],
 );
 
 export const holidays = pgTable(

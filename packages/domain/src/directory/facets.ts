@@ -1,3 +1,5 @@
+import { localAreaNames } from '../geo/area-search';
+import { LANGUAGES } from '../language';
 import { searchableText } from '../text/search-text';
 import type { Pin } from './pin';
 import { CATEGORIES, type Category } from './provider';
@@ -12,6 +14,20 @@ const H24 = categoryBits(['h24']);
 export const chipBits = ({ categories, timetable }: Pin): number =>
   (categoryBits(categories) & ~H24) | (timetable.is24h ? H24 : 0);
 
-export function searchableTextOf({ nameTh, nameEn, district = '', province = '' }: Pin): string {
-  return searchableText([nameTh, nameEn, district, province]);
+export const nameTextOf = ({ nameTh, nameEn }: Pin): string => searchableText([nameTh, nameEn]);
+
+const areaTexts = new Map<string, string>();
+
+/** The place's district and province in both languages, folded for search. */
+export function areaTextOf({ district = '', province = '', lat, lng }: Pin): string {
+  const key = `${district}|${province}`;
+  let text = areaTexts.get(key);
+  if (text === undefined) {
+    const place = { district, province, lat, lng };
+    const known = LANGUAGES.flatMap((language) => Object.values(localAreaNames(place, language)));
+    text = searchableText([...new Set([district, province, ...known])]);
+    // With no province, it takes the position to tell which district is meant.
+    if (province || !district) areaTexts.set(key, text);
+  }
+  return text;
 }

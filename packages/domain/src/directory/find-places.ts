@@ -11,13 +11,15 @@ export interface Hit<Place> {
   distanceM: number;
 }
 
-/** One search for the nearest places that `accepts` lets through. */
+/** One search for the nearest places that pass both of its tests. */
 export interface Search<Place> {
   from: Position;
   withinM: number;
   count: number;
   accepts: (place: Place) => boolean;
-  /** What `accepts` asks for, so that an index can skip places that cannot pass. */
+  /** The costlier test, best left until last. */
+  hasWords: (place: Place) => boolean;
+  /** What the tests ask for, so that an index can skip places that cannot pass. */
   chips: number;
   words: readonly string[];
   /** The only places to consider. */
@@ -54,9 +56,9 @@ export function findPlaces<Place>(
   const nearest = (words: string[], reach: number, count: number): Hit<Place>[] => {
     const accepts = (place: Place): boolean =>
       (chips === 0 || (source.chipsOf(place) & chips) !== 0) &&
-      (!status || source.stateOf(place, at) === status) &&
-      (!typed || words.every((word) => source.hasText(place, word)));
-    return source.nearest({ from: query, withinM: reach, count, accepts, chips, words, among });
+      (!status || source.stateOf(place, at) === status);
+    const hasWords = (place: Place): boolean => words.every((word) => source.hasText(place, word));
+    return source.nearest({ from: query, withinM: reach, count, accepts, hasWords, chips, words, among });
   };
 
   // The whole phrase comes first: word by word, "Bang Na" would match "Watthana, Bangkok".

@@ -24,11 +24,13 @@ export const nearbyPinSchema = pinSchema.extend({ distanceM: z.int() });
 export type Pin = z.infer<typeof pinSchema>;
 export type NearbyPin = z.infer<typeof nearbyPinSchema>;
 
+export type PinFacts = Omit<Provider, 'address' | 'hoursText' | 'checkedOn' | 'source' | 'active'>;
+
 // Further digits do not compress, and mean nothing for a building.
 const toAboutAMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
 
 /** What is empty or false is left undefined, so that it is not sent. */
-export function toPin(provider: Provider): Pin {
+export function toPin(provider: PinFacts): Pin {
   return {
     id: provider.id,
     nameTh: provider.nameTh,

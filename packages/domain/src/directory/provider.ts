@@ -56,7 +56,7 @@ export const providerFactsSchema = openingHoursSchema.extend({
 });
 
 export const providerSchema = providerFactsSchema.extend({
-  id: z.uuid(),
+  id: z.guid(),
   /** A fictional place from the sample directory. */
   sample: z.boolean(),
 });

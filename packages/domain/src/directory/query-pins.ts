@@ -1,7 +1,7 @@
 import { metresBetween } from '../geo/position';
 import type { HolidayCalendar } from '../hours/holidays';
 import { statusAt } from '../hours/status';
-import { chipBits, searchableTextOf } from './facets';
+import { areaTextOf, chipBits, nameTextOf } from './facets';
 import { findPlaces, type Hit, type PlaceSource } from './find-places';
 import type { NearbyPin, Pin } from './pin';
 import type { DirectoryQuery, DirectoryReply } from './query';
@@ -10,7 +10,7 @@ import type { DirectoryQuery, DirectoryReply } from './query';
 const foldedTexts = new WeakMap<Pin, string>();
 
 function foldedTextOf(pin: Pin): string {
-  const text = foldedTexts.get(pin) ?? searchableTextOf(pin);
+  const text = foldedTexts.get(pin) ?? `${nameTextOf(pin)}|${areaTextOf(pin)}`;
   foldedTexts.set(pin, text);
   return text;
 }
@@ -20,9 +20,9 @@ function listOfPins(pins: readonly Pin[], holidayOn: HolidayCalendar): PlaceSour
     chipsOf: chipBits,
     hasText: (pin, folded) => foldedTextOf(pin).includes(folded),
     stateOf: (pin, at) => statusAt(pin.timetable, at, holidayOn).state,
-    nearest: ({ from, withinM, count, accepts, among }) =>
+    nearest: ({ from, withinM, count, accepts, hasWords, among }) =>
       pins
-        .filter((pin) => (!among || among.has(pin.id)) && accepts(pin))
+        .filter((pin) => (!among || among.has(pin.id)) && accepts(pin) && hasWords(pin))
         .map((place) => ({ place, distanceM: metresBetween(from, place) }))
         .filter(({ distanceM }) => distanceM <= withinM)
         .sort((a, b) => a.distanceM - b.distanceM || (a.place.id < b.place.id ? -1 : 1))

@@ -60,7 +60,7 @@ export const queryParametersSchema = z.object({
   status: z.enum(['open', 'unknown']).optional(),
   at: z.iso.datetime({ offset: true }).transform(Date.parse).optional(),
   q: textSchema(MAX_SEARCH_LENGTH).optional(),
-  giftId: z.uuid().optional(),
+  giftId: z.guid().optional(),
 });
 
 /** Writes a query as the parameters of `GET /v1/providers`. */

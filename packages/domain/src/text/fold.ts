@@ -1,4 +1,4 @@
-const THAI_ZERO = 0x0e50;
+import { plainDigits } from './plain-digits';
 
 // In order: each step relies on the ones before it.
 const FOLDS: [RegExp, string][] = [
@@ -21,10 +21,7 @@ const FOLDS: [RegExp, string][] = [
 
 /** Reduces the ways to type a Thai or English name to one. Vowels and tones stay: หมู is not หมี. */
 export function foldText(text: string): string {
-  let folded = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO));
+  let folded = plainDigits(text.normalize('NFKD').toLowerCase());
   for (const [pattern, replacement] of FOLDS) folded = folded.replace(pattern, replacement);
   return folded;
 }

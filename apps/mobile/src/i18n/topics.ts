@@ -1,6 +1,8 @@
 import { account } from './topics/account';
 import { common } from './topics/common';
 import { profile } from './topics/profile';
+import { map } from './topics/map';
+import { places } from './topics/places';
 import { refusals } from './topics/refusals';
 import { validation } from './topics/validation';
 
@@ -8,6 +10,8 @@ export const TOPICS = {
   account,
   common,
   profile,
+  map,
+  places,
   refusals,
   validation,
 };

@@ -5,8 +5,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { i18n } from '@/i18n/i18n';
 import { setBearer } from '@/services/http-client';
+import { useSavedPlaces } from '@/stores/saved-places-store';
 import { useSession } from '@/stores/session-store';
 import { useToasts } from '@/stores/toast-store';
+import { useWhereabouts } from '@/stores/whereabouts-store';
 
 import { resetFakeApi } from './fake-api';
 import { resetNetwork } from './fake-network';
@@ -45,6 +47,8 @@ beforeEach(async () => {
   setBearer(undefined);
   useSession.setState(useSession.getInitialState());
   useToasts.setState(useToasts.getInitialState());
+  useSavedPlaces.setState(useSavedPlaces.getInitialState(), true);
+  useWhereabouts.setState(useWhereabouts.getInitialState(), true);
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
 });

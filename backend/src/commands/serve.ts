@@ -2,10 +2,12 @@ import { OperatorError } from '../core/operator-error';
 import { readSettings } from '../core/settings';
 import { connect } from '../database/connect';
 import { createServer } from '../http/create-server';
+import { loadSamples } from '../providers/samples/load-samples';
 
 export async function serve({ dev = false }: { dev?: boolean }): Promise<void> {
   const settings = readSettings(process.env, dev);
-  const { database, close } = await connect(settings);
+  const { database, close, isNew } = await connect(settings);
+  if (isNew && !settings.DATABASE_URL) await loadSamples(database, Date.now());
   const server = await createServer({ database, settings, now: Date.now });
   const stop = async (): Promise<void> => {
     await server.close();

@@ -11,6 +11,7 @@ import { useToasts } from '@/stores/toast-store';
 import { useWhereabouts } from '@/stores/whereabouts-store';
 
 import { resetFakeApi } from './fake-api';
+import { resetLocation } from './fake-location';
 import { resetNetwork } from './fake-network';
 import { secrets } from './fake-secure-store';
 
@@ -23,6 +24,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
+jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
@@ -42,6 +44,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 beforeEach(async () => {
   resetFakeApi();
+  resetLocation();
   resetNetwork();
   secrets.clear();
   setBearer(undefined);

@@ -11,7 +11,10 @@ import { readHours } from '@petcare/domain/hours/read-hours';
 import { answer } from './fake-api';
 
 /** A hospital in the centre of Bangkok, unless told otherwise. `open` is as in "Mo-Fr 09:00-18:00". */
-export function aPlace(nameEn: string, { open, ...facts }: Partial<Provider> & { open?: string } = {}): Provider {
+export function aPlace(
+  nameEn: string,
+  { open, ...facts }: Partial<Provider> & { open?: string } = {},
+): Provider {
   return {
     id: randomUUID(),
     nameTh: '',

@@ -29,14 +29,14 @@ export const resetLocation = () => void Object.assign(phoneLocation, NEW_PHONE);
 /** Allows location, and puts the phone at a position. */
 export const standAt = (fix: Phone['fix']) => void Object.assign(phoneLocation, { status: 'granted', fix });
 
-export const getForegroundPermissionsAsync = jest.fn(async () => phoneLocation);
+export const getForegroundPermissionsAsync = async () => phoneLocation;
 
-export const requestForegroundPermissionsAsync = jest.fn(async () => {
+export async function requestForegroundPermissionsAsync() {
   phoneLocation.timesAsked++;
   if (phoneLocation.status !== 'granted' && phoneLocation.canAskAgain)
     phoneLocation.status = phoneLocation.answer;
   return phoneLocation;
-});
+}
 
 export const getLastKnownPositionAsync = async () => null;
 

@@ -8,7 +8,7 @@ export type ChangeMapLink = (change: Partial<MapLink>) => void;
 export function useMapLink(): [MapLink, ChangeMapLink] {
   // `useLocalSearchParams` would decode a typed "%20" a second time.
   const { params } = useRoute();
-  const navigation = useNavigation<{ setParams: (parameters: object) => void }>();
+  const navigation = useNavigation<{ replaceParams: (parameters: object) => void }>();
   const link = useMemo(() => readMapLink(params), [params]);
-  return [link, (change) => navigation.setParams(writeMapLink({ ...link, ...change }))];
+  return [link, (change) => navigation.replaceParams(writeMapLink({ ...link, ...change }))];
 }

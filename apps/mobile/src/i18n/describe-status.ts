@@ -73,12 +73,18 @@ export function describeStatus(
     return { text: dotted(t('places.status.closed'), opens || ''), tone: 'error', icon: 'remove', holiday };
   }
   const closes = changesAt && describeClosing(language, changesAt, clock);
-  if (closes && closesSoon && isNow)
-    return { text: dotted(t('places.status.closesSoon'), closes), tone: 'warning', icon: 'clock', holiday };
+
   // A plain "Open" would be read as open now.
   const open = isNow
     ? t('places.status.open')
     : t('places.status.openThen', { when: describeMoment(language, at, now) });
+  if (closesSoon && isNow)
+    return {
+      text: dotted(open, t('places.status.closesSoon', { when: closes })),
+      tone: 'warning',
+      icon: 'clock',
+      holiday,
+    };
   const next = closes ? t('places.status.closes', { when: closes }) : t('places.status.allDay');
   return { text: dotted(open, next), tone: 'success', icon: 'check', holiday };
 }

@@ -65,9 +65,9 @@ const writeTime = (instant: number): string =>
 const writeCentre = (centre: Position): string =>
   isArea(centre) ? String(centre.code) : `${centre.lat.toFixed(4)},${centre.lng.toFixed(4)}`;
 
-/** Defaults are `undefined`, which takes them out of the address. */
-export function writeMapLink(link: MapLink): Record<keyof MapLink, string | undefined> {
-  return {
+/** Defaults are left out. */
+export function writeMapLink(link: MapLink): Partial<Record<keyof MapLink, string>> {
+  const parameters = {
     categories: link.categories.join(',') || undefined,
     open: typeof link.open === 'number' ? writeTime(link.open) : link.open,
     radiusKm: link.radiusKm === DEFAULT_RADIUS_KM ? undefined : String(link.radiusKm),
@@ -77,4 +77,5 @@ export function writeMapLink(link: MapLink): Record<keyof MapLink, string | unde
     place: link.place,
     list: link.list ? '1' : undefined,
   };
+  return Object.fromEntries(Object.entries(parameters).filter(([, value]) => value !== undefined));
 }

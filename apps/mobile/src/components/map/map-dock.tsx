@@ -1,4 +1,4 @@
-import { writeMapLink } from '@petcare/domain/directory/map-link';
+import { readMapLink, writeMapLink } from '@petcare/domain/directory/map-link';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,10 @@ export function MapDock({ search, hasMap, onChange, onHeight, children }: Props)
           label={t('map.emergency.action')}
           accessibilityHint={t('map.emergency.hint')}
           onPress={() =>
-            router.navigate({ pathname: '/emergency', params: { around: writeMapLink(link).around } })
+            router.navigate({
+              pathname: '/emergency',
+              params: writeMapLink({ ...readMapLink(), around: link.around }),
+            })
           }
           style={styles.action}
         />

@@ -18,7 +18,7 @@ function words(facts: Parameters<typeof aPlace>[1], now: string, { at = now, lan
 // 5 January 2027 is a Tuesday.
 test.each([
   ['09:00-18:00', '01-05T16:59', 'Open · closes 18:00'],
-  ['09:00-18:00', '01-05T17:00', 'Closes soon · 18:00'],
+  ['09:00-18:00', '01-05T17:00', 'Open · Closes soon, 18:00'],
   ['09:00-18:00', '01-05T18:00', 'Closed · opens Wed 09:00'],
   ['09:00-18:00', '01-05T02:00', 'Closed · opens 09:00'],
   ['09:00-24:00', '01-05T12:00', 'Open · closes 24:00'],

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
 
@@ -8,7 +8,10 @@ import { phoneLocation, standAt } from '@/testing/fake-location';
 import { setOnline } from '@/testing/fake-network';
 import { passTime, renderApp } from '@/testing/render-app';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => {}) }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => {}),
+}));
 
 const CHIANG_MAI = { lat: 18.7883, lng: 98.9853 };
 const GIFT_ID = '7b0c6a52-3f1e-4c58-9d27-5a8e1f4b6c90';
@@ -37,7 +40,9 @@ async function press(role: string, name: string | RegExp) {
 }
 
 const listed = () =>
-  screen.queryAllByTestId(/place-row|hospital-card/).map((row) => within(row).getAllByText(/./)[0].props.children);
+  screen
+    .queryAllByTestId(/place-row|hospital-card/)
+    .map((row) => within(row).getAllByText(/./)[0].props.children);
 
 beforeEach(() => serveDirectory([night, day, unknown, shop, north], { giftPlaces: [north] }));
 
@@ -77,13 +82,12 @@ test('an unanswered load is not shown as no places, and can be retried after 8 s
 
 test('the offline banner gives the date, and goes when the connection is back', async () => {
   await open('/');
-  setOnline(false);
+  act(() => setOnline(false));
   await press('checkbox', 'Pet shop');
   expect(screen.getByText('Offline – showing saved places')).toBeOnTheScreen();
   expect(screen.getByText(/^Saved 6 Jan 2027/)).toBeOnTheScreen();
   expect(listed()).toEqual(['All Night Shop']);
-  setOnline(true);
-  await passTime();
+  act(() => setOnline(true));
   await passTime();
   expect(screen.queryByText('Offline – showing saved places')).toBeNull();
 });
@@ -96,11 +100,13 @@ test('outside Thailand the places are around Bangkok, and the position is not se
 });
 
 test('a position that comes after the timeout is still taken', async () => {
-  standAt(new Promise((resolve) => setTimeout(() => resolve(CHIANG_MAI), 20_000)));
+  let arrive;
+  standAt(new Promise((resolve) => (arrive = resolve)));
   await open('/');
   await passTime(8000);
   expect(screen.getByText("Couldn't find you · From central Bangkok")).toBeOnTheScreen();
-  await passTime(12_000);
+  arrive(CHIANG_MAI);
+  await passTime();
   await passTime();
   expect(screen.getByText('From your location')).toBeOnTheScreen();
   expect(listed()).toEqual(['Northern Vet']);
@@ -127,14 +133,24 @@ test('with location off, the emergency list is measured from a chosen district',
 test('a page shows both names and the emergency services, and hands over coordinates and a bare link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await open(`/providers/${night.id}`);
-  for (const text of ['โรงพยาบาลสัตว์ราตรี', 'Emergency services', 'Blood transfusion', '24 hours', '02 123 4567'])
+  for (const text of [
+    'โรงพยาบาลสัตว์ราตรี',
+    'Emergency services',
+    'Blood transfusion',
+    '24 hours',
+    '02 123 4567',
+  ])
     expect(screen.getByText(text)).toBeOnTheScreen();
   await press('button', 'Directions to Night Hospital');
   expect(openURL).toHaveBeenLastCalledWith(
-    Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=13.8,100.5018' : 'geo:13.8,100.5018?q=13.8,100.5018',
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?daddr=13.8,100.5018'
+      : 'geo:13.8,100.5018?q=13.8,100.5018',
   );
   await press('button', 'Share this place');
-  expect(share.mock.lastCall[0].message).toMatch(new RegExp(`^Night Hospital\nhttp://[^/]+/providers/${night.id}$`));
+  expect(share.mock.lastCall[0].message).toMatch(
+    new RegExp(`^Night Hospital\nhttp://[^/]+/providers/${night.id}$`),
+  );
 });
 
 test('a page shows the week, with today as it really is, coming exceptions and the source', async () => {

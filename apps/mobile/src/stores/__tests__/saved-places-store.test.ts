@@ -18,7 +18,11 @@ async function load(...categories: ('hospital' | 'cafe')[]) {
 }
 
 const relaunch = () => useSavedPlaces.setState(useSavedPlaces.getInitialState(), true);
-const savedNames = () => useSavedPlaces.getState().saved.places.map(({ pin }) => pin.nameEn).sort();
+const savedNames = () =>
+  useSavedPlaces
+    .getState()
+    .saved.places.map(({ pin }) => pin.nameEn)
+    .sort();
 const everythingStored = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
 beforeEach(() => {

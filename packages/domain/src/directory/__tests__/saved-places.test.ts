@@ -100,7 +100,10 @@ const queries = fc
 test('after a merge the saved places answer as the server did, and lose nothing that is still true', () => {
   fc.assert(
     fc.property(directories, queries, ({ before, server, unchanged, gift }, query) => {
-      const stale = { ...holding(before), gifts: [{ giftId: 'gift', providerIds: before.map(({ id }) => id) }] };
+      const stale = {
+        ...holding(before),
+        gifts: [{ giftId: 'gift', providerIds: before.map(({ id }) => id) }],
+      };
       const merged = ask(stale, server, query, gift);
 
       const { items, beyond } = queryPins(server, query, NO_HOLIDAYS, gift);
@@ -134,7 +137,11 @@ test('browsing hospitals elsewhere keeps the nearest ones, and the far one that 
   let saved = holding(home);
   for (let trip = 0; trip < 8; trip++) {
     const there = { lat: 15 + trip / 2, lng: 100 };
-    saved = ask(saved, many(200, `trip${trip}-`, () => there), { ...there, radiusKm: 10, at: NOON });
+    saved = ask(
+      saved,
+      many(200, `trip${trip}-`, () => there),
+      { ...there, radiusKm: 10, at: NOON },
+    );
   }
   expect(saved.places).toHaveLength(MAX_SAVED_OF_A_KIND);
   expect(querySaved(saved, emergencyQuery(BANGKOK, 'open', NOON)).items[0]?.id).toBe('day0');

@@ -76,6 +76,11 @@ export async function callApi<Answer = void>(
   const isUnwanted = (): boolean => !!signal?.aborted || (!isPublic && !!sentAs && sentAs !== bearer);
   const controller = new AbortController();
   const abort = (): void => controller.abort();
+  // Not every fetch stops reading a body when it is aborted.
+  const aborted = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener('abort', reject),
+  );
+  aborted.catch(() => undefined);
   const timer = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
   try {
@@ -89,12 +94,12 @@ export async function callApi<Answer = void>(
       body: body === undefined ? bytes : JSON.stringify(body),
       signal: controller.signal,
     });
-    const answer = await readAnswer(response, read);
+    const answer = await Promise.race([readAnswer(response, read), aborted]);
     if (isUnwanted()) throw new CallFailure('cancelled');
     return answer;
   } catch (error) {
     if (isUnwanted()) throw new CallFailure('cancelled');
-    if (isRefusal(error, 'SIGN_IN_NEEDED')) sentAs?.onRejected();
+    if (isRefusal(error, 'SIGN_IN_NEEDED') && sentAs === bearer) sentAs?.onRejected();
     if (error instanceof CallFailure) throw error;
     throw new CallFailure(controller.signal.aborted ? 'timeout' : 'network');
   } finally {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
+import { IconDisc } from '@/components/controls/icon';
 import { Text } from '@/components/controls/text';
 import { FormTextEntry } from '@/components/controls/text-entry';
 import { SPACE } from '@/design/metrics';
@@ -65,7 +66,12 @@ export function CredentialsStep({
 
   return (
     <>
-      <Text color="textSecondary">{t('account.pitch')}</Text>
+      <View style={styles.pitch}>
+        <IconDisc name="pet" />
+        <Text variant="secondary" style={styles.pitchWords}>
+          {t('account.pitch')}
+        </Text>
+      </View>
       <FormTextEntry
         control={form.control}
         name="email"
@@ -116,6 +122,8 @@ export function CredentialsStep({
 }
 
 const styles = StyleSheet.create({
+  pitch: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  pitchWords: { flex: 1 },
   forgot: { alignSelf: 'flex-end', marginBottom: -SPACE.sm },
   switch: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

@@ -11,6 +11,8 @@ import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
+export const CHIP_ICON_SIZE = 18;
+
 interface Props extends Action {
   selected?: boolean;
   /** `button` is for a chip that opens something instead of toggling. */
@@ -49,7 +51,7 @@ export function Chip({
       ]}
       {...rest}
     >
-      {shownIcon && <Icon name={shownIcon} size={18} color={ink} />}
+      {shownIcon && <Icon name={shownIcon} size={CHIP_ICON_SIZE} color={ink} />}
       <Text variant="label" color={selected ? ink : 'text'} style={styles.label}>
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/design/icon-symbols';
 import { RADIUS, SPACE } from '@/design/metrics';
 
-import { Chip } from './chip';
+import { Chip, CHIP_ICON_SIZE } from './chip';
 import { Field, type FieldProps } from './field';
 
 interface Props<Value> extends FieldProps {
@@ -31,7 +31,7 @@ export function ChoiceRow<Value extends string | number>({
             icon={option.icon}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={styles.choice}
+            style={[styles.choice, !option.icon && option.value !== value && styles.roomForTick]}
           />
         ))}
       </View>
@@ -42,4 +42,6 @@ export function ChoiceRow<Value extends string | number>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   choice: { flexGrow: 1, minWidth: 84, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
+  // Keeps the choices still when the tick moves.
+  roomForTick: { paddingHorizontal: SPACE.md + (CHIP_ICON_SIZE + SPACE.sm) / 2 },
 });

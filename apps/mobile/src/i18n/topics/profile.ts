@@ -7,7 +7,7 @@ export const profile = defineTopic({
     careReminders: 'Care reminders',
     careRemindersDetail: 'On this device, when care is due',
     news: 'News',
-    newsDetail: 'Pet products, events and other news',
+    newsDetail: 'Pet products and events',
     notSaved: 'Not saved. Check your connection and try again.',
     location: 'Location',
     locationAccess: {
@@ -33,7 +33,7 @@ export const profile = defineTopic({
     credits: 'Data credits',
     creditsIntro: "Each place's page names its own source. The app also draws on these.",
     creditFor: {
-      places: 'Places marked as from OpenStreetMap',
+      places: 'Places from open data',
       baseMap: 'Street map',
       districts: 'District positions',
       districtNames: 'District and province names',
@@ -74,7 +74,7 @@ export const profile = defineTopic({
     credits: 'แหล่งที่มาของข้อมูล',
     creditsIntro: 'หน้าของแต่ละสถานที่ระบุแหล่งที่มาไว้ นอกจากนี้แอปยังใช้ข้อมูลต่อไปนี้',
     creditFor: {
-      places: 'สถานที่ที่ระบุว่ามาจาก OpenStreetMap',
+      places: 'สถานที่จากข้อมูลเปิด',
       baseMap: 'แผนที่ถนน',
       districts: 'ตำแหน่งเขตและอำเภอ',
       districtNames: 'ชื่อเขต อำเภอ และจังหวัด',

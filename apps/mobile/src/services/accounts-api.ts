@@ -17,5 +17,6 @@ export const accountsApi = {
     callApi('/v1/me/password', { method: 'PUT', body: { password } }),
   setPreferences: (body: Preferences): Promise<Account> => callApi('/v1/me', { method: 'PATCH', body }),
   signOut: (): Promise<void> => callApi('/v1/auth/sign-out', { method: 'POST' }),
-  deleteAccount: (): Promise<void> => callApi('/v1/me', { method: 'DELETE', body: { confirm: DELETE_WORD } }),
+  deleteAccount: (): Promise<void> =>
+    callApi('/v1/me', { method: 'DELETE', body: { confirm: DELETE_WORD }, isPublic: true }),
 };

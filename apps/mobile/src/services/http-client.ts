@@ -31,7 +31,7 @@ interface CallOptions<Answer> {
   bytes?: BodyInit;
   headers?: Record<string, string>;
   signal?: AbortSignal;
-  /** The answer is the same for everyone, so it is still good after a sign-out. */
+  /** The answer holds nothing private, so it is still good after a sign-out. */
   isPublic?: boolean;
   /** Reads an answer that is not JSON. */
   read?: (response: Response) => Promise<Answer>;

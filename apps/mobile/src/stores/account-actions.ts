@@ -45,6 +45,8 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
+  // Another call may learn first that the token is dead, and end the session as merely expired.
+  const { user } = useSession.getState();
   await accountsApi.deleteAccount();
-  await endSession('deleted');
+  await endSession('deleted', user);
 }

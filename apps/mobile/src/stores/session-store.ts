@@ -63,8 +63,7 @@ export async function updateUser(user: Account): Promise<void> {
   await storeSession({ token, user });
 }
 
-export async function endSession(type: SessionEnd): Promise<void> {
-  const { user } = useSession.getState();
+export async function endSession(type: SessionEnd, user = useSession.getState().user): Promise<void> {
   if (!user) return;
   token = undefined;
   setBearer(undefined);

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 
 import { withSignIn } from '@/navigation/with-sign-in';
 import { onSessionEvent } from '@/stores/session-store';
 import { answer, calls, neverAnswers, refusal } from '@/testing/fake-api';
+import { phoneLocation } from '@/testing/fake-location';
 import { setOnline } from '@/testing/fake-network';
 import { secrets } from '@/testing/fake-secure-store';
 import { OWNER, passTime, renderApp } from '@/testing/render-app';
@@ -157,12 +157,7 @@ describe('Profile', () => {
   });
 
   test('shows the location permission and asks for it', async () => {
-    jest
-      .spyOn(Location, 'getForegroundPermissionsAsync')
-      .mockResolvedValue({ status: 'undetermined' } as never);
-    jest
-      .spyOn(Location, 'requestForegroundPermissionsAsync')
-      .mockResolvedValue({ status: 'granted' } as never);
+    phoneLocation.answer = 'granted';
     await renderApp('/profile');
     await press(/Not allowed yet/);
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
@@ -191,5 +186,17 @@ describe('Profile', () => {
     await press('No connection, try again');
     expect(events).toEqual(['signed-in', 'deleted']);
     expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+
+  test('a deletion still clears the device when another call finds the token dead first', async () => {
+    await renderApp('/profile', { user: OWNER });
+    answer('PATCH /v1/me', refusal('SIGN_IN_NEEDED'));
+    answer('DELETE /v1/me', () => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await press('Delete account');
+    type('Type DELETE to confirm', 'DELETE');
+    await press('Delete my account');
+    act(() => setOnline(true));
+    await passTime(1000);
+    expect(events).toEqual(['signed-in', 'expired', 'deleted']);
   });
 });

@@ -6,3 +6,4 @@ const besideThis = (path: string): string => fileURLToPath(new URL(path, import.
 export const MIGRATIONS_DIR = besideThis('../migrations');
 export const WEB_APP_DIR = besideThis('../../apps/mobile/dist');
 export const CONSOLE_DIR = besideThis('../../apps/console/dist');
+export const WORKBOOK_WORKER = besideThis('../dist/workbook-worker.js');

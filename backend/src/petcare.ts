@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { IMPORT_KINDS } from '@petcare/domain/imports/report';
+import { Option, program } from 'commander';
 
 import { OperatorError } from './core/operator-error';
 
@@ -11,6 +12,24 @@ program
   .description('serve the API, the browser app and the console')
   .option('--dev', 'write one-time sign-in codes to the log')
   .action(async (options) => (await import('./commands/serve')).serve(options));
+
+const kindOption = new Option('--kind <kind>', 'the kind of content')
+  .choices(IMPORT_KINDS)
+  .default('providers');
+
+program
+  .command('import <file>')
+  .description('load a sheet (CSV, TSV, XLSX), or places from OpenStreetMap or Overture (JSON)')
+  .addOption(kindOption)
+  .option('--dry-run', 'report what would change, and write nothing')
+  .option('--encoding <name>', 'for text that is not UTF-8, such as windows-874')
+  .action(async (file, options) => (await import('./commands/import')).importCommand(file, options));
+
+program
+  .command('export <file>')
+  .description('write content to a .csv, .tsv or .xlsx sheet that imports back unchanged')
+  .addOption(kindOption)
+  .action(async (file, options) => (await import('./commands/export')).exportCommand(file, options));
 
 program
   .command('backup <file>')

@@ -4,7 +4,7 @@ import { textSchema } from '../text-schema';
 import { dateOfDay } from './bangkok-clock';
 
 const isDate = (text: string): boolean => z.iso.date().safeParse(text).success;
-const A_LEAP_YEAR = 2024;
+export const A_LEAP_YEAR = 2024;
 
 export const holidaySchema = z.object({
   /** `YYYY-MM-DD`, or `MM-DD` for a holiday that falls on that day each year. */

@@ -1,8 +1,11 @@
+import { IMPORT_LIMITS } from '@petcare/domain/imports/report';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { ZodError } from 'zod';
 
 /** Something wrong with a file, a row or a cell, in words that its author can act on. */
 export class BadInput extends Error {}
+
+export const TOO_MANY_ROWS = `The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it.`;
 
 const QUOTED_LENGTH = 60;
 

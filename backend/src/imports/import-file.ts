@@ -13,6 +13,8 @@ import { BadInput, causeOf } from './bad-input';
 import type { InputFile } from './decode-text';
 import { ImportRun } from './import-run';
 import { SHEET_KINDS } from './kinds/sheet-kinds';
+import { isJson } from './open-data/json-records';
+import { readOpenData } from './open-data/read-open-data';
 import { readSheet } from './sheets/read-sheet';
 
 export interface ImportRequest extends InputFile {
@@ -29,9 +31,13 @@ export const FILE_TOO_LARGE = `The file is larger than ${IMPORT_LIMITS.bytes / M
 async function readAndApply(database: Database, request: ImportRequest, run: ImportRun): Promise<void> {
   if (request.bytes.length > IMPORT_LIMITS.bytes) throw new BadInput(FILE_TOO_LARGE);
   const kind = SHEET_KINDS[request.kind];
-  const rows = await readSheet(kind, request, run);
+  const isOpenData = request.kind === 'providers' && isJson(request);
+  const rows = await (isOpenData ? readOpenData(request, run) : readSheet(kind, request, run));
   if (run.report.problems.length > 0) return;
-  if (rows.length === 0) throw new BadInput('The file has nothing to import.');
+  if (rows.length === 0) {
+    const skipped = run.report.notes.map(({ reason, count }) => ` ${reason} (${count}).`);
+    throw new BadInput(`The file has nothing to import.${skipped.join('')}`);
+  }
   await database.transaction(async (transaction) => {
     // Two imports that each missed the other's rows would both add them.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('petcare import'))`);

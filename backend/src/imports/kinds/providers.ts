@@ -1,4 +1,3 @@
-import { bangkokDay, dateOfDay } from '@petcare/domain/hours/bangkok-clock';
 import { writeSpecialHours } from '@petcare/domain/hours/special-hours-text';
 import { and, eq, gt } from 'drizzle-orm';
 
@@ -7,7 +6,13 @@ import { BadInput, quoted } from '../bad-input';
 import { PAGE_ROWS, pagesOf } from '../bulk-rows';
 import { applyPlaces } from '../providers/apply-places';
 import { hoursAsText } from '../providers/fact-groups';
-import { checkedFacts, hoursFacts, nameByScript, positionProblem } from '../providers/fact-readers';
+import {
+  checkedFacts,
+  hoursFacts,
+  isPastDate,
+  nameByScript,
+  positionProblem,
+} from '../providers/fact-readers';
 import { type IncomingPlace, placeName, type StatedFacts } from '../providers/listing';
 import { recognisedArea } from '../providers/place-area';
 import type { Place } from '../providers/place-state';
@@ -55,7 +60,7 @@ function readRow(row: SheetRow<Column>, now: number): IncomingPlace {
   const problem = positionProblem(position);
   if (problem) throw new BadInput(`${problem} (lat ${position.lat}, lng ${position.lng})`);
   const checkedOn = row.optional('checked_on', readDateCell);
-  if (checkedOn && checkedOn > dateOfDay(bangkokDay(now)))
+  if (checkedOn && !isPastDate(checkedOn, now))
     throw new BadInput(`checked_on: ${checkedOn} is in the future`);
   const hours = hoursFacts(row.text('hours'), row.note);
   if (categories.includes('h24') && !hours.is24h)

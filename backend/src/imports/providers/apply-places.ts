@@ -4,6 +4,7 @@ import { metresBetween } from '@petcare/domain/geo/position';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/database';
+import { removeSamples } from '../../providers/samples/load-samples';
 import { providers } from '../../providers/tables';
 import { quoted } from '../bad-input';
 import type { ImportRun, Located } from '../import-run';
@@ -121,6 +122,9 @@ export async function applyPlaces(
   run: ImportRun,
 ): Promise<void> {
   await lockPlaces(transaction);
+  const hasRealPlaces = rows.some(({ value }) => value.facts.active !== false);
+  const samples = hasRealPlaces ? await removeSamples(transaction) : 0;
+  if (samples > 0) run.note('The fictional samples were removed', `${samples} places`);
   const chooseTarget = targetChooser(await PlaceFinder.load(transaction), rows, run);
   for await (const slice of run.slices('saving', rows)) {
     const doubts: Doubt[] = [];

@@ -1,7 +1,9 @@
 import { providerFactsSchema } from '@petcare/domain/directory/provider';
 import { isInThailand } from '@petcare/domain/geo/in-thailand';
 import { type Position, THAILAND_BOUNDS } from '@petcare/domain/geo/position';
+import { bangkokDay, dateOfDay } from '@petcare/domain/hours/bangkok-clock';
 import { readHours } from '@petcare/domain/hours/read-hours';
+import { z } from 'zod';
 
 import { BadInput, quoted } from '../bad-input';
 import { withoutBlanks } from './fact-groups';
@@ -10,6 +12,8 @@ import type { PlaceFacts, StatedFacts } from './listing';
 export type Note = (reason: string, detail: string) => void;
 
 const { south, north, west, east } = THAILAND_BOUNDS;
+
+const isoDate = z.iso.date();
 
 const liesInThailand = ({ lat, lng }: Position): boolean =>
   lat >= south && lat <= north && lng >= west && lng <= east && isInThailand({ lat, lng });
@@ -20,6 +24,9 @@ export function positionProblem({ lat, lng }: Position): string | undefined {
     ? 'latitude and longitude are swapped'
     : 'the position is outside Thailand';
 }
+
+export const isPastDate = (date: string, now: number): boolean =>
+  isoDate.safeParse(date).success && date >= '2000' && date <= dateOfDay(bangkokDay(now));
 
 /** A name whose language is not given goes by its letters. */
 export const nameByScript = (name: string): StatedFacts =>

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { UNKNOWN_FACTS } from '@petcare/domain/admin/provider-input';
+
 import type { providers } from '../../providers/tables';
 import { joinCredits, verdictOf } from './combine-facts';
 import { agree, isEdited, pickGroups, statedGroups, states, withoutBlanks } from './fact-groups';
@@ -16,26 +18,11 @@ export interface PlaceState {
 export type Statement = Omit<Listing, 'turn'>;
 
 export const blankPlace = (id: string, ref: string, { lat, lng }: PlaceFacts): Place => ({
+  ...UNKNOWN_FACTS,
   id,
   ref,
-  nameTh: '',
-  nameEn: '',
-  categories: [],
   lat,
   lng,
-  address: '',
-  district: '',
-  province: '',
-  districtGuessed: false,
-  phone: null,
-  hours: [],
-  is24h: false,
-  closedOnHolidays: false,
-  specialHours: [],
-  hoursText: '',
-  checkedOn: null,
-  source: '',
-  active: true,
   sample: false,
   editedFields: [],
   revision: 1,

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@petcare/domain/imports/report';
 
-import { BadInput, causeOf, quoted } from '../bad-input';
+import { BadInput, causeOf, quoted, TOO_MANY_ROWS } from '../bad-input';
 import type { InputFile } from '../decode-text';
 import type { ImportRun, Located } from '../import-run';
 import { unguardFormula } from './formula-guard';
@@ -9,8 +9,6 @@ import { openTable } from './open-table';
 import type { CellReader, SheetKind, SheetRow } from './sheet-kind';
 
 const WRITTEN_BLANK = /^([-–—]+|#?n\/a|null)$/i;
-
-export const TOO_MANY_ROWS = `The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it.`;
 
 function tidyCell(cell: string): string {
   const text = cell.replace(/\r\n?/g, '\n').trim();

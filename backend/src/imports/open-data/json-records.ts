@@ -21,6 +21,9 @@ export function isJson({ bytes }: InputFile): boolean {
   return /^\[?\{"/.test(visibleStart);
 }
 
+const holdsRecords = (value: unknown): boolean =>
+  Array.isArray(value) || 'features' in Object(value) || 'elements' in Object(value);
+
 /** The features of a GeoJSON collection, list or sequence, or the elements of an Overpass answer, one by one. */
 export async function* jsonRecords(file: InputFile, run: ImportRun): AsyncGenerator<unknown> {
   const parser = new JSONParser({ paths: ['$', '$.*', '$.features.*', '$.elements.*'], separator: '' });
@@ -34,7 +37,7 @@ export async function* jsonRecords(file: InputFile, run: ImportRun): AsyncGenera
   parser.onValue = ({ value, key, parent, stack }) => {
     // Taking each record out of its list keeps the document from piling up in memory.
     if (Array.isArray(parent)) found.push(parent.pop());
-    else if (stack.length === 0 && (value as { type?: unknown } | null)?.type === 'Feature')
+    else if (stack.length === 0 && !holdsRecords(value))
       found.push(value);
     else if (key === 'remark' && typeof value === 'string' && value.includes('error'))
       throw new BadInput(`Overpass did not finish: ${quoted(value)}. Run the query again.`);

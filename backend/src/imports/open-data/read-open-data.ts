@@ -17,7 +17,6 @@ import {
 } from '../providers/fact-readers';
 import type { IncomingPlace, PlaceFacts } from '../providers/listing';
 import { recognisedArea } from '../providers/place-area';
-import { roundDegrees } from '../providers/provider-cells';
 import { readRef } from '../sheets/cell-readers';
 import type { DescribedPlace } from './described-place';
 import { jsonRecords } from './json-records';
@@ -47,6 +46,9 @@ function describe({ type, id, tags, properties }: OpenRecord): DescribedPlace {
   if (isOverture(properties)) return describeOverture(properties, id);
   return describeOsm(properties, osmRef(properties['@id'] ?? id, properties['@type']));
 }
+
+// Seven decimals are a centimetre, which is all that OpenStreetMap stores.
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
 
 /** A point, or the middle of a building's outline. */
 function positionOf(record: OpenRecord): Position | undefined {

@@ -37,14 +37,11 @@ export const readCategories = listOf(
   }),
 );
 
-// Seven decimals are a centimetre. More are only the noise of a spreadsheet's arithmetic.
-export const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e7;
-
 /** A coordinate is never in the thousands, so a comma in one is always a decimal comma. */
 export const readDegrees: CellReader<number> = (text) => {
   const number = /^([+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d\d?)?) ?°? ?[NE]?$/i.exec(plainDigits(text))?.[1];
   if (!number) throw new BadInput(`${quoted(text)} is not decimal degrees, such as 13.7563`);
-  return roundDegrees(Number(number.replace(',', '.')));
+  return Number(number.replace(',', '.'));
 };
 
 export const readPhone: CellReader<string | null> = (text) => {

@@ -54,7 +54,9 @@ export async function readSheet<Value>(
     if (rowNumber++ <= header.rowIndex) continue;
     const cells = written.map(tidyCell);
     const isHeaderAgain = labels.every((label, index) => label === (cells[index] ?? ''));
-    if (isHeaderAgain || !cells.some(Boolean)) continue;
+    // A sheet's own row numbers often run on past its last row.
+    const isEmpty = !cells.some((cell, index) => cell && header.columns[index]);
+    if (isHeaderAgain || isEmpty) continue;
     if (values.length >= IMPORT_LIMITS.rows) throw new BadInput(TOO_MANY_ROWS);
     const where = `Row ${rowNumber}`;
     try {

@@ -4,6 +4,7 @@ import { Admin, Resource } from 'react-admin';
 
 import { authProvider } from './api/auth-provider';
 import { dataProvider } from './api/data-provider';
+import { CoveragePage } from './coverage/coverage-page';
 import { THEMES } from './design/themes';
 import { ConsoleLayout } from './layout/console-layout';
 import { SignInPage } from './layout/sign-in-page';
@@ -22,6 +23,7 @@ export function ConsoleApp(): ReactElement {
       dataProvider={dataProvider}
       queryClient={queryClient}
       layout={ConsoleLayout}
+      dashboard={CoveragePage}
       loginPage={SignInPage}
       lightTheme={THEMES.light}
       darkTheme={THEMES.dark}

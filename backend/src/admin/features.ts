@@ -1,5 +1,8 @@
 import type { Feature } from '../core/feature';
 import { changeLogResource } from './change-log-resource';
+import { coverageRoutes } from './coverage';
+import { duplicateRoutes } from './duplicate-routes';
+import { fileRoutes } from './file-routes';
 import { holidayResource } from './holiday-resource';
 import { providerResource } from './provider-resource';
 import { adminSessionRoutes } from './session-routes';
@@ -7,6 +10,9 @@ import { adminSessionRoutes } from './session-routes';
 export const ADMIN_FEATURES: Feature[] = [
   adminSessionRoutes,
   providerResource,
+  coverageRoutes,
+  duplicateRoutes,
+  fileRoutes,
   holidayResource,
   changeLogResource,
 ];

@@ -20,7 +20,7 @@ export function guardAdminRoutes(server: FastifyInstance, { database, now }: Ser
     if (!route.url.startsWith(ADMIN_PATH)) return;
     route.schema = { tags: ['admin'], ...route.schema };
     route.onRequest = [
-      async (request, reply) => {
+      async (request) => {
         const at = new Date(now());
         const [admin] = await database
           .select({ actor: admins.email })
@@ -29,7 +29,6 @@ export function guardAdminRoutes(server: FastifyInstance, { database, now }: Ser
           .where(and(eq(adminSessions.tokenHash, bearerTokenHash(request)), gt(adminSessions.expiresAt, at)));
         if (!admin) throw signInNeeded();
         request.setDecorator<Author>(AUTHOR, { ...admin, at });
-        reply.header('cache-control', 'no-store');
       },
       ...[route.onRequest ?? []].flat(),
     ];

@@ -1,4 +1,4 @@
-import { holidaySchema } from '@petcare/domain/hours/holidays';
+import { holidayInputSchema } from '@petcare/domain/admin/holiday-input';
 
 import { holidays } from '../providers/tables';
 import { editableResource } from './resource-routes';
@@ -6,7 +6,7 @@ import { editableResource } from './resource-routes';
 export const holidayResource = editableResource({
   name: 'holidays',
   table: holidays,
-  input: holidaySchema,
+  input: holidayInputSchema,
   label: ({ nameEn }) => nameEn,
   sortable: ['date', 'nameTh', 'nameEn'],
   search: [holidays.date, holidays.nameTh, holidays.nameEn],

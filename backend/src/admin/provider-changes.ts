@@ -1,21 +1,18 @@
 import { changesBetween } from '@petcare/domain/admin/changes';
 import { providerInputSchema, UNKNOWN_FACTS } from '@petcare/domain/admin/provider-input';
-import { type ProviderFacts, providerFactsSchema } from '@petcare/domain/directory/provider';
-import { nearestDistrict } from '@petcare/domain/geo/areas';
+import type { ProviderFacts } from '@petcare/domain/directory/provider';
+import { isInThailand } from '@petcare/domain/geo/in-thailand';
+import { bangkokDay, dayOfDate } from '@petcare/domain/hours/bangkok-clock';
 
 import { Refusal } from '../core/refusal';
 import type { Database } from '../database/database';
+import { FACT_GROUPS } from '../imports/providers/fact-groups';
+import { guessArea, recognisedArea } from '../imports/providers/place-area';
 import { providers } from '../providers/tables';
 import type { Author } from './change-log';
 import { type EditableResource, recordChanges } from './record-changes';
 
 type ProviderRow = typeof providers.$inferSelect;
-
-// Half an admin's position or hours with half an import's would be neither's.
-const EDITED_TOGETHER: (keyof ProviderFacts)[][] = [
-  ['lat', 'lng'],
-  ['hours', 'is24h', 'closedOnHolidays', 'hoursText'],
-];
 
 /** An area that nobody has stated is guessed from the position, and follows the pin. */
 function areaOf(facts: ProviderFacts, before?: ProviderRow): Partial<ProviderFacts> {
@@ -23,19 +20,42 @@ function areaOf(facts: ProviderFacts, before?: ProviderRow): Partial<ProviderFac
   const stated = facts.district !== '' && (facts.district !== before?.district || !facts.districtGuessed);
   if (stated) return { districtGuessed: false };
   if (facts.district !== '' && !moved) return {};
-  const nearest = nearestDistrict(facts);
   const provinceWasGuessed = facts.districtGuessed && facts.province === before?.province;
-  return {
-    district: nearest.nameTh,
-    province: facts.province && !provinceWasGuessed ? facts.province : nearest.province.nameTh,
-    districtGuessed: true,
-  };
+  const province = provinceWasGuessed
+    ? undefined
+    : (recognisedArea({ province: facts.province }, facts).province ?? facts.province);
+  return { ...guessArea(facts, province), districtGuessed: true };
 }
 
-function providerColumns(facts: ProviderFacts, before?: ProviderRow): Partial<ProviderRow> {
-  const edited = Object.keys(changesBetween(before ?? UNKNOWN_FACTS, facts))
-    .filter((field) => field in providerFactsSchema.shape)
-    .flatMap((field) => EDITED_TOGETHER.find((group) => group.some((member) => member === field)) ?? field);
+const badField = (field: keyof ProviderFacts, message: string): Refusal =>
+  new Refusal('BAD_REQUEST', message, { [field]: message });
+
+async function storedPhone(typed: string | null, before?: ProviderRow): Promise<string | null> {
+  if (!typed || typed === before?.phone) return typed || null;
+  const phone = (await import('../providers/phone')).normalisePhone(typed);
+  if (!phone) throw badField('phone', 'This phone number cannot be dialled. Check its digits.');
+  return phone;
+}
+
+async function providerColumns(
+  typed: ProviderFacts,
+  before: ProviderRow | undefined,
+  { at }: Author,
+): Promise<Partial<ProviderRow>> {
+  const facts = { ...typed, phone: await storedPhone(typed.phone, before) };
+  const changes = changesBetween(before ?? UNKNOWN_FACTS, facts);
+  // Whole groups, since half an admin's position or hours with half an import's would be neither's.
+  const edited = Object.values(FACT_GROUPS)
+    .filter((group) => group.some((field) => field in changes))
+    .flat();
+  if (edited.includes('lat') && !isInThailand(facts))
+    throw badField('lat', 'This position is not in Thailand.');
+  if (
+    edited.includes('checkedOn') &&
+    facts.checkedOn &&
+    dayOfDate(facts.checkedOn) > bangkokDay(at.getTime())
+  )
+    throw badField('checkedOn', 'The date of the last check is in the future.');
   return {
     ...facts,
     ...areaOf(facts, before),
@@ -48,7 +68,7 @@ function providerColumns(facts: ProviderFacts, before?: ProviderRow): Partial<Pr
 export const PROVIDER_EDITING: EditableResource<typeof providers, ProviderFacts> = {
   name: 'providers',
   table: providers,
-  sortable: ['nameTh', 'nameEn', 'province', 'checkedOn'],
+  sortable: ['nameTh', 'nameEn', 'province', 'phone', 'checkedOn'],
   input: providerInputSchema,
   label: ({ nameTh, nameEn }) => nameTh || nameEn,
   toColumns: providerColumns,

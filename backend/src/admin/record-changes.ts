@@ -28,6 +28,7 @@ export interface EditableResource<Table extends RevisedTable, Input> extends Res
   toColumns?: (
     input: Input,
     before: Table['$inferSelect'] | undefined,
+    author: Author,
   ) => Partial<Table['$inferInsert']> | Promise<Partial<Table['$inferInsert']>>;
   /** Writes what the record keeps in other tables. */
   saveRelated?: (transaction: Database, id: string, input: Input) => Promise<void>;
@@ -69,7 +70,7 @@ export function recordChanges<Table extends RevisedTable, Input extends object>(
 ): RecordChanges<Input> {
   const table: RevisedTable = resource.table;
   const columnsFor = async (input: Input, before?: AdminRecord): Promise<object> =>
-    resource.toColumns?.(input, before) ?? input;
+    resource.toColumns?.(input, before, author) ?? input;
 
   const logged = (
     action: ChangeAction,

@@ -1,12 +1,12 @@
 import { textSchema } from '@petcare/domain/text-schema';
 import { and, asc, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import type { Feature } from '../core/feature';
-import type { Database } from '../database/database';
 import { ADMIN_PATH, authorOf } from './guard';
 import { type EditableResource, recordChanges, type RevisedTable } from './record-changes';
-import { fieldsOf, readRecord, type RecordId, type Resource } from './resource';
+import { type Condition, fieldsOf, readRecord, type RecordId, type Resource } from './resource';
 
 const MAX_PAGE_SIZE = 100;
 const MAX_PAGE = 100_000;
@@ -19,15 +19,12 @@ function idSchema({ table }: Resource): z.ZodType<RecordId> {
   return table.id.dataType === 'number' ? z.coerce.number().int() : textSchema(MAX_TEXT, 1);
 }
 
-async function searchFor(text: string, { search }: Resource, database: Database): Promise<SQL | undefined> {
-  if (!text || !search) return undefined;
-  if (!Array.isArray(search)) return search(text, database);
-  return sql`strpos(lower(concat_ws(' ', ${sql.join(search, sql`, `)})), lower(${text})) > 0`;
-}
+const containsText = (columns: PgColumn[], text: string): SQL =>
+  sql`strpos(lower(concat_ws(' ', ${sql.join(columns, sql`, `)})), lower(${text})) > 0`;
 
 /** `GET /v1/admin/NAME`, with search, filters, order and paging, and `GET /v1/admin/NAME/:id`. */
 export function readableResource(resource: Resource): Feature {
-  const { name, table, sortable, filters = {} } = resource;
+  const { name, table, sortable, sortAs = {}, search, filters = {} } = resource;
   const fields = fieldsOf(resource);
   const id = idSchema(resource);
   const querystring = z.object({
@@ -45,7 +42,8 @@ export function readableResource(resource: Resource): Feature {
       .optional(),
   });
 
-  return async (server, { database }) => {
+  return async (server, context) => {
+    const { database } = context;
     server.get(
       `${ADMIN_PATH}/${name}`,
       { schema: { summary: `List ${name}`, querystring } },
@@ -53,15 +51,23 @@ export function readableResource(resource: Resource): Feature {
         const { page, perPage, sort, order, q, ids, ...conditions } = query;
         const where = and(
           ids && inArray(table.id, ids),
-          await searchFor(q, resource, database),
-          ...Object.values<SQL | undefined>(conditions),
+          q && search
+            ? Array.isArray(search)
+              ? containsText(search, q)
+              : await search(q, database, server)
+            : undefined,
+          ...(await Promise.all(
+            Object.values<Condition>(conditions).map((condition) =>
+              typeof condition === 'function' ? condition(context) : condition,
+            ),
+          )),
         );
         const direction = order === 'ASC' ? asc : desc;
         const items = await database
           .select(fields)
           .from(table)
           .where(where)
-          .orderBy(direction(fields[sort]!), direction(table.id))
+          .orderBy(direction(sortAs[sort] ?? fields[sort]!), direction(table.id))
           .limit(perPage)
           .offset((page - 1) * perPage);
         const wholeList = page === 1 && items.length < perPage;

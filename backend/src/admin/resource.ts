@@ -1,7 +1,9 @@
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 
+import type { ServerContext } from '../core/feature';
 import { Refusal } from '../core/refusal';
 import type { Database } from '../database/database';
 
@@ -11,8 +13,8 @@ export type RecordId = string | number;
 
 export type AdminRecord = Record<string, unknown> & { id: RecordId };
 
-/** One query parameter of a list, and the condition that it stands for. */
-export type ListFilter = z.ZodType<SQL | undefined>;
+/** What a filter asks of a row. As a function it can read the clock or the database first. */
+export type Condition = SQL | undefined | ((context: ServerContext) => SQL | Promise<SQL>);
 
 /** A table as the console reads it. */
 export interface Resource<Table extends KeyedTable = KeyedTable> {
@@ -23,10 +25,12 @@ export interface Resource<Table extends KeyedTable = KeyedTable> {
   fields?: Record<string, PgColumn | SQL> & { id: PgColumn };
   /** The fields that a list can be sorted by. The first is the default. */
   sortable: [string, ...string[]];
+  /** What to sort by in place of a field's own value. */
+  sortAs?: Record<string, SQL>;
   /** The columns that `q` looks in, or a search of its own. */
-  search?: PgColumn[] | ((text: string, database: Database) => Promise<SQL>);
+  search?: PgColumn[] | ((text: string, database: Database, server: FastifyInstance) => Promise<SQL>);
   /** For example `{ kind: z.enum(KINDS).transform((kind) => eq(table.kind, kind)) }`. */
-  filters?: Record<string, ListFilter>;
+  filters?: Record<string, z.ZodType<Condition>>;
 }
 
 export const fieldsOf = ({ fields, table }: Resource): Record<string, PgColumn | SQL> =>

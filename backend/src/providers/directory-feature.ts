@@ -10,6 +10,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     /** Shows all committed changes on this process's map now, instead of at its next look. */
     catchUpDirectory: () => Promise<void>;
+    activeIdsWithText: (foldedParts: readonly string[]) => string[];
   }
 }
 
@@ -41,6 +42,7 @@ export const directoryFeature: Feature = async (server, context) => {
     await following;
   });
   server.decorate('catchUpDirectory', () => directory.catchUp());
+  server.decorate('activeIdsWithText', (parts) => directory.places.idsWithText(parts));
   await server.register(providerRoutes, { ...context, directory });
 };
 

@@ -10,6 +10,7 @@ export type AdminClient = (
   method: InjectOptions['method'],
   path: string,
   payload?: InjectOptions['payload'],
+  headers?: InjectOptions['headers'],
 ) => Promise<LightMyRequestResponse>;
 
 const FAR_FUTURE = Date.UTC(2100, 0);
@@ -24,6 +25,11 @@ export async function adminClient(
   await database
     .insert(adminSessions)
     .values({ tokenHash, adminId: admin!.id, expiresAt: new Date(FAR_FUTURE) });
-  return (method, path, payload) =>
-    server.inject({ method, url: ADMIN_PATH + path, payload, headers: { authorization: `Bearer ${token}` } });
+  return (method, path, payload, headers) =>
+    server.inject({
+      method,
+      url: ADMIN_PATH + path,
+      payload,
+      headers: { ...headers, authorization: `Bearer ${token}` },
+    });
 }

@@ -4,8 +4,7 @@ import { callAdmin } from './call-api';
 
 const MAX_PAGE_SIZE = 100;
 
-export const recordPath = (resource: string, id: Identifier): string =>
-  `${resource}/${encodeURIComponent(id)}`;
+const recordPath = (resource: string, id: Identifier): string => `${resource}/${encodeURIComponent(id)}`;
 
 async function list(
   resource: string,
@@ -42,6 +41,7 @@ export const dataProvider: DataProvider = {
       body: { revision: previousData?.revision },
     }),
   }),
+  getCoverage: async () => ({ data: await callAdmin('coverage') }),
   updateMany: oneAtATime,
   deleteMany: oneAtATime,
 };

@@ -1,4 +1,4 @@
-import './fonts.css';
+import './page.css';
 
 import { useTheme } from '@mui/material';
 import { type Palette, PALETTES } from '@petcare/mobile/src/design/colors';
@@ -95,7 +95,14 @@ function consoleTheme(mode: keyof typeof PALETTES): RaThemeOptions {
           root: { minWidth: 0, '& .RaLayout-content': { padding: '8px 24px 32px 16px', minWidth: 0 } },
         },
       },
-      RaList: { styleOverrides: { root: { '& .RaList-content': { marginTop: 8, overflow: 'auto' } } } },
+      RaList: {
+        styleOverrides: {
+          root: {
+            '& .RaList-content': { marginTop: 12, overflow: 'auto' },
+            '& .filter-field .MuiFormControl-root': { marginBlock: 0 },
+          },
+        },
+      },
       RaMenuItemLink: {
         styleOverrides: {
           root: {

@@ -99,7 +99,16 @@ export function RecordForm({
     >
       <Stack gap={2} mt={2} maxWidth={maxWidth}>
         {children}
-        <Stack gap={1.5} py={1.5} position="sticky" bottom={0} zIndex={3} bgcolor="background.default">
+        <Stack
+          gap={1.5}
+          py={1.5}
+          position="sticky"
+          bottom={0}
+          zIndex={3}
+          bgcolor="background.default"
+          borderTop={1}
+          borderColor="divider"
+        >
           {conflict && <ConflictNotice conflict={conflict} />}
           <SaveProblem />
           <Stack direction="row" gap={1} alignItems="center">

@@ -109,6 +109,16 @@ export class PlaceIndex implements PlaceSource<number> {
     return this.names[slot]!.includes(folded) || this.areaTexts[slot]!.includes(folded);
   }
 
+  /** Every place that has all of these folded texts, in no order. */
+  idsWithText(parts: readonly string[]): string[] {
+    const mayHave = this.signatures.candidates(parts);
+    const ids: string[] = [];
+    for (const [id, slot] of this.slotOfId)
+      if ((!mayHave || hasBit(mayHave, slot)) && parts.every((part) => this.hasText(slot, part)))
+        ids.push(id);
+    return ids;
+  }
+
   stateOf(slot: number, at: number): OpenState {
     const schedule = this.schedules[slot]!.value;
     const minute = bangkokMinute(at);

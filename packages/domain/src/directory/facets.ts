@@ -14,12 +14,18 @@ const H24 = categoryBits(['h24']);
 export const chipBits = ({ categories, timetable }: Pin): number =>
   (categoryBits(categories) & ~H24) | (timetable.is24h ? H24 : 0);
 
-export const nameTextOf = ({ nameTh, nameEn }: Pin): string => searchableText([nameTh, nameEn]);
+export const nameTextOf = ({ nameTh, nameEn }: Pick<Pin, 'nameTh' | 'nameEn'>): string =>
+  searchableText([nameTh, nameEn]);
 
 const areaTexts = new Map<string, string>();
 
 /** The place's district and province in both languages, folded for search. */
-export function areaTextOf({ district = '', province = '', lat, lng }: Pin): string {
+export function areaTextOf({
+  district = '',
+  province = '',
+  lat,
+  lng,
+}: Pick<Pin, 'district' | 'province' | 'lat' | 'lng'>): string {
   const key = `${district}|${province}`;
   let text = areaTexts.get(key);
   if (text === undefined) {

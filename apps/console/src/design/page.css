@@ -11,3 +11,8 @@
   font-display: swap;
   src: url('@expo-google-fonts/noto-sans-thai/600SemiBold/NotoSansThai_600SemiBold.ttf');
 }
+
+/* Keeps a focused field clear of the top bar and the save bar. */
+html {
+  scroll-padding-block: 72px 96px;
+}

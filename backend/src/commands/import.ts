@@ -18,14 +18,14 @@ interface ImportOptions {
   encoding?: string;
 }
 
-const PROGRESS_EVERY_MS = 2000;
+const LONG_FILE_BYTES = 256 * 1024;
 
+/** Prints each tenth of each stage. */
 function progressPrinter(): (progress: ImportProgress) => void {
-  let printedAt = performance.now();
+  let printed = '';
   return ({ stage, fraction }) => {
-    if (performance.now() - printedAt < PROGRESS_EVERY_MS) return;
-    printedAt = performance.now();
-    console.error(`${stage === 'reading' ? 'Reading' : 'Saving'} ${Math.floor(fraction * 100)}%`);
+    const line = `${stage === 'reading' ? 'Reading' : 'Saving'} ${Math.floor(fraction * 10) * 10}%`;
+    if (line !== printed) console.error((printed = line));
   };
 }
 
@@ -51,7 +51,7 @@ export async function importCommand(path: string, options: ImportOptions): Promi
       bytes,
       fileName: basename(path),
       author: { actor: 'command line', at: new Date() },
-      onProgress: progressPrinter(),
+      onProgress: bytes.length > LONG_FILE_BYTES ? progressPrinter() : undefined,
     }),
   );
   if (report.problems.length > 0)

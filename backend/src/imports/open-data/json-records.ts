@@ -37,8 +37,7 @@ export async function* jsonRecords(file: InputFile, run: ImportRun): AsyncGenera
   parser.onValue = ({ value, key, parent, stack }) => {
     // Taking each record out of its list keeps the document from piling up in memory.
     if (Array.isArray(parent)) found.push(parent.pop());
-    else if (stack.length === 0 && !holdsRecords(value))
-      found.push(value);
+    else if (stack.length === 0 && !holdsRecords(value)) found.push(value);
     else if (key === 'remark' && typeof value === 'string' && value.includes('error'))
       throw new BadInput(`Overpass did not finish: ${quoted(value)}. Run the query again.`);
   };

@@ -45,6 +45,7 @@ export const statedGroups = (facts: StatedFacts): FactGroup[] =>
 
 export function agree(a: StatedFacts, b: StatedFacts, group: FactGroup): boolean {
   if (FACT_GROUPS[group].every((field) => isDeepStrictEqual(a[field], b[field]))) return true;
+  if (states(a, group) !== states(b, group)) return false;
   // The same hours can be stored in another order, or with midnight as 00:00.
   if (group === 'hours') return hoursAsText(a) === hoursAsText(b);
   return (

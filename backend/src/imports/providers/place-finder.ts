@@ -1,4 +1,4 @@
-import { gt } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/database';
 import { providers } from '../../providers/tables';
@@ -6,6 +6,7 @@ import { BadInput } from '../bad-input';
 import { PAGE_ROWS, pagesOf } from '../bulk-rows';
 import { listings } from '../tables';
 import { comparePlaces, type Likeness, type Spot } from './compare-places';
+import type { PlaceFacts, StatedFacts } from './listing';
 
 export type PlacedSpot = Spot & { id: string };
 
@@ -19,6 +20,42 @@ const MAX_PER_CELL = 1000;
 
 const cellOf = ({ lat, lng }: Spot): number =>
   Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
+
+export const spotOf = (
+  id: string,
+  { nameTh, nameEn, categories, lat, lng, phone }: PlaceFacts,
+): PlacedSpot => ({
+  id,
+  nameTh,
+  nameEn,
+  categories,
+  lat,
+  lng,
+  phone,
+});
+
+interface ListingKey {
+  ref: string;
+  origin: string;
+  id: string;
+  /** The facts of a listing that shares its place, whose name the place may no longer show. */
+  shared: StatedFacts | null;
+}
+
+function listingPages(database: Database): AsyncGenerator<ListingKey[]> {
+  const { ref, origin, providerId: id } = listings;
+  const shared = sql<StatedFacts | null>`case when (
+    select count(*) from listings as other where other.provider_id = listings.provider_id
+  ) > 1 then facts end`;
+  return pagesOf<ListingKey>((last) =>
+    database
+      .select({ ref, origin, id, shared })
+      .from(listings)
+      .where(last && sql`(${ref}, ${origin}) > (${last.ref}, ${last.origin})`)
+      .orderBy(ref, origin)
+      .limit(PAGE_ROWS),
+  );
+}
 
 /** Finds stored and newly read places by ref and by neighbourhood, for the length of one import. */
 export class PlaceFinder {
@@ -37,21 +74,20 @@ export class PlaceFinder {
         .limit(PAGE_ROWS),
     );
     for await (const page of places) for (const place of page) finder.add(place.ref, place);
-    const otherRefs = pagesOf<{ ref: string; id: string }>((last) =>
-      database
-        .select({ ref: listings.ref, id: listings.providerId })
-        .from(listings)
-        .where(last && gt(listings.ref, last.ref))
-        .orderBy(listings.ref)
-        .limit(PAGE_ROWS),
-    );
-    for await (const page of otherRefs)
-      for (const other of page) if (!finder.idByRef.has(other.ref)) finder.idByRef.set(other.ref, other.id);
+    for await (const page of listingPages(database))
+      for (const { ref, id, shared } of page) {
+        if (!finder.idByRef.has(ref)) finder.idByRef.set(ref, id);
+        if (shared?.categories && shared.lat) finder.addSpot(spotOf(id, shared as PlaceFacts));
+      }
     return finder;
   }
 
   add(ref: string, spot: PlacedSpot): void {
     this.idByRef.set(ref, spot.id);
+    this.addSpot(spot);
+  }
+
+  private addSpot(spot: PlacedSpot): void {
     const cell = this.cells.get(cellOf(spot));
     if (cell) cell.push(spot);
     else this.cells.set(cellOf(spot), [spot]);

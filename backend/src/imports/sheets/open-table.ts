@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 
+import { IMPORT_LIMITS } from '@petcare/domain/imports/report';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 
@@ -13,7 +14,9 @@ import { readWorkbook } from './workbook';
 export interface Table {
   header: Header;
   /** Every row from the top, empty ones too, so that rows are numbered as a spreadsheet shows them. */
-  rows: AsyncIterable<string[]>;
+  rows: () => AsyncIterable<string[]>;
+  /** False when a glance shows that it is within the limit of rows. */
+  mayBeTooLong: boolean;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -28,6 +31,15 @@ const CSV_OPTIONS = {
 
 const mostColumnsFirst = (a: { header: Header }, b: { header: Header }): number =>
   knownColumns(b.header) - knownColumns(a.header);
+
+function hasManyLines({ buffer, byteOffset, length }: Uint8Array): boolean {
+  const bytes = Buffer.from(buffer, byteOffset, length);
+  return ['\r', '\n'].some((lineBreak) => {
+    let lines = 0;
+    for (let at = 0; (at = bytes.indexOf(lineBreak, at) + 1);) if (++lines > IMPORT_LIMITS.rows) return true;
+    return false;
+  });
+}
 
 async function* csvRows(text: AsyncIterable<string>, delimiter: string): AsyncGenerator<string[]> {
   try {
@@ -45,7 +57,11 @@ async function openDelimited(kind: SheetKind, file: InputFile, run: ImportRun): 
     const options = { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
     return { delimiter, header: findHeader(kind, parseAtOnce(start, options)) };
   }).sort(mostColumnsFirst) as [{ delimiter: string; header: Header }];
-  return { header, rows: csvRows(decodeText(file, run), delimiter) };
+  return {
+    header,
+    rows: () => csvRows(decodeText(file, run), delimiter),
+    mayBeTooLong: hasManyLines(file.bytes),
+  };
 }
 
 async function* worksheetRows(rows: string[], run: ImportRun): AsyncGenerator<string[]> {
@@ -62,7 +78,11 @@ async function openWorkbook(kind: SheetKind, { bytes }: InputFile, run: ImportRu
   if (!best) throw new BadInput('The workbook has no sheets.');
   for (const { name, rows } of others)
     if (rows.length > 0) run.note('Only one tab of a workbook is read. These were not', quoted(name));
-  return { header: best.header, rows: worksheetRows(best.rows, run) };
+  return {
+    header: best.header,
+    rows: () => worksheetRows(best.rows, run),
+    mayBeTooLong: best.rows.length > IMPORT_LIMITS.rows,
+  };
 }
 
 export function openTable(kind: SheetKind, file: InputFile, run: ImportRun): Promise<Table> {

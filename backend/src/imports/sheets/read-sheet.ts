@@ -34,14 +34,23 @@ function sheetRow({ columns }: Header, cells: string[], note: SheetRow<string>['
   };
 }
 
+/** Counting is several times quicker than reading each cell, so a file that is too long is refused early. */
+async function checkLength({ rowIndex }: Header, rows: AsyncIterable<string[]>): Promise<void> {
+  let filled = 0;
+  for await (const cells of rows)
+    if (cells.some(Boolean) && ++filled > IMPORT_LIMITS.rows + rowIndex + 1)
+      throw new BadInput(TOO_MANY_ROWS);
+}
+
 /** Reads a CSV, TSV or XLSX file. Each bad row is refused by number. */
 export async function readSheet<Value>(
   kind: SheetKind<string, Value>,
   file: InputFile,
   run: ImportRun,
 ): Promise<Located<Value>[]> {
-  const { header, rows } = await openTable(kind, file, run);
+  const { header, rows, mayBeTooLong } = await openTable(kind, file, run);
   checkHeader(kind, header);
+  if (mayBeTooLong) await checkLength(header, rows());
   const labels = header.cells.map(tidyCell);
   for (const [index, label] of labels.entries())
     if (label && !header.columns[index]) run.note('Columns that are not known were ignored', quoted(label));
@@ -50,14 +59,13 @@ export async function readSheet<Value>(
   const values: Located<Value>[] = [];
   const firstUse = new Map<string, number>();
   let rowNumber = 0;
-  for await (const written of rows) {
+  for await (const written of rows()) {
     if (rowNumber++ <= header.rowIndex) continue;
     const cells = written.map(tidyCell);
     const isHeaderAgain = labels.every((label, index) => label === (cells[index] ?? ''));
     // A sheet's own row numbers often run on past its last row.
     const isEmpty = !cells.some((cell, index) => cell && header.columns[index]);
     if (isHeaderAgain || isEmpty) continue;
-    if (values.length >= IMPORT_LIMITS.rows) throw new BadInput(TOO_MANY_ROWS);
     const where = `Row ${rowNumber}`;
     try {
       if (cells.slice(width).some(Boolean))

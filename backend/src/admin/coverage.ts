@@ -31,13 +31,14 @@ async function measureCoverage(database: Database, now: number): Promise<Coverag
   const has = hasFact(now);
   const countWith = (fact: CoveredFact): SQL<number> =>
     sql`count(*) filter (where ${has[fact]})`.mapWith(Number);
-  const { province, categories, is24h } = providers;
+  const { province, categories, is24h, sample } = providers;
   // One pass over the table gives a few thousand groups, which are then summed both ways.
   const groups = await database
     .select({
       province,
       categories,
       is24h,
+      sample,
       places: count(),
       hours: countWith('hours'),
       phone: countWith('phone'),
@@ -45,7 +46,7 @@ async function measureCoverage(database: Database, now: number): Promise<Coverag
     })
     .from(providers)
     .where(eq(providers.active, true))
-    .groupBy(province, categories, is24h);
+    .groupBy(province, categories, is24h, sample);
 
   const all = noPlaces();
   const byProvince = new Map<string, Tally>();
@@ -66,7 +67,12 @@ async function measureCoverage(database: Database, now: number): Promise<Coverag
     for (const tally of tallies)
       for (const measure of ['places', ...COVERED_FACTS] as const) tally[measure] += group[measure];
   }
-  return { all, categories: Object.fromEntries(byCategory), provinces: Object.fromEntries(byProvince) };
+  return {
+    all,
+    hasSamples: groups.some((group) => group.sample),
+    categories: Object.fromEntries(byCategory),
+    provinces: Object.fromEntries(byProvince),
+  };
 }
 
 export const coverageRoutes: Feature = async (server, { database, now }) => {

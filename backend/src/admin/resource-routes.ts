@@ -63,13 +63,20 @@ export function readableResource(resource: Resource): Feature {
           )),
         );
         const direction = order === 'ASC' ? asc : desc;
+        const ordering = [direction(sortAs[sort] ?? fields[sort]!), direction(table.id)];
+        // Finding the page among bare ids spares a late page the sorting of whole rows on disk.
+        const pageIds = database
+          .select({ id: table.id })
+          .from(table)
+          .where(where)
+          .orderBy(...ordering)
+          .limit(perPage)
+          .offset((page - 1) * perPage);
         const items = await database
           .select(fields)
           .from(table)
-          .where(where)
-          .orderBy(direction(sortAs[sort] ?? fields[sort]!), direction(table.id))
-          .limit(perPage)
-          .offset((page - 1) * perPage);
+          .where(inArray(table.id, pageIds))
+          .orderBy(...ordering);
         const wholeList = page === 1 && items.length < perPage;
         return { items, total: wholeList ? items.length : await database.$count(table, where) };
       },

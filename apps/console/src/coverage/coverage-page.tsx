@@ -1,4 +1,4 @@
-import { Box, Button, Card, LinearProgress, Stack, Typography } from '@mui/material';
+import { Alert, Box, Button, Card, LinearProgress, Stack, Typography } from '@mui/material';
 import { type Coverage, COVERED_FACTS, RECENT_CHECK_DAYS, type Tally } from '@petcare/domain/admin/coverage';
 import { CATEGORIES } from '@petcare/domain/directory/provider';
 import { PROVINCES } from '@petcare/domain/geo/areas';
@@ -138,6 +138,18 @@ export function CoveragePage(): ReactElement {
       <Stack gap={2} mt={2} maxWidth={1400}>
         {error && <LoadFailure error={error} onRetry={refetch} />}
         {!error && !data && <LinearProgress aria-label="Loading" />}
+        {data?.hasSamples && (
+          <Alert
+            severity="info"
+            action={
+              <Button component={Link} to="/files" color="inherit" size="small">
+                Import a file
+              </Button>
+            }
+          >
+            These figures count fictional sample places. The first real import removes them.
+          </Alert>
+        )}
         {data && data.all.places > 0 && <Charts coverage={data} />}
         {data?.all.places === 0 && (
           <EmptyNote

@@ -1,5 +1,8 @@
 import { writeSpecialHours } from '@petcare/domain/hours/special-hours-text';
 import { writeHours } from '@petcare/domain/hours/write-hours';
+import { z } from 'zod';
+
+import { instantText } from '../hours/bangkok-dates';
 
 const FIELD_NAMES: Record<string, string> = {
   lat: 'Latitude',
@@ -27,6 +30,7 @@ export function fieldName(field: string): string {
 export function valueText(field: string, value: unknown): string {
   if (value == null) return '';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  if (typeof value === 'string' && z.iso.datetime().safeParse(value).success) return instantText(value);
   if (Array.isArray(value)) return VALUE_WRITERS[field]?.(value as never) ?? value.join(', ');
   return typeof value === 'object' ? JSON.stringify(value) : String(value);
 }

@@ -63,6 +63,7 @@ test('coverage counts active places, and each gap leads to the places that make 
   ]);
   expect((await admin('GET', '/coverage')).json()).toEqual({
     all: { places: 4, hours: 2, phone: 2, check: 1 },
+    hasSamples: false,
     categories: {
       hospital: { places: 3, hours: 1, phone: 2, check: 1 },
       shop: { places: 2, hours: 1, phone: 0, check: 0 },

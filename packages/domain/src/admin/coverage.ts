@@ -10,6 +10,8 @@ export type Tally = Record<'places' | CoveredFact, number>;
 
 export interface Coverage {
   all: Tally;
+  /** Whether fictional places are among those counted. */
+  hasSamples: boolean;
   /** By category. A place counts in each of its own. */
   categories: Record<string, Tally>;
   /** By the province's English name, or by the text on file where it names no known province. */

@@ -41,7 +41,7 @@ export default function MapScreen(): ReactElement {
 
   const pin = usePlace(link.place, clock.now).place?.pin;
   const selected = pin && { ...pin, distanceM: metresBetween(origin.position, pin) };
-  const { camera, pannedTo, onPan, reframe } = useMapCamera(search, pin, dockHeight);
+  const { camera, pannedTo, onPan, reframe } = useMapCamera(search, pin);
   const listShown = link.list || !!noMap;
   const pinsAtSpot = results.pins.filter(({ id }) => idsAtSpot.includes(id));
 

@@ -1,4 +1,4 @@
-import { isArea } from '@petcare/domain/directory/map-link';
+import type { Pin } from '@petcare/domain/directory/pin';
 import { metresBetween, type Position } from '@petcare/domain/geo/position';
 import { useState } from 'react';
 
@@ -10,53 +10,37 @@ const MATCHES_FRAMED = 20;
 const FRAMED_SPREAD_M = 30_000;
 const SAME_SPOT_M = 50;
 
-function frameOf({ link, origin, countrywide, results }: MapSearch): CameraRequest {
+/** The places to frame when the radius does not hold them, or `undefined` until that is known. */
+function outliersOf({ countrywide, results }: MapSearch): Pin[] | undefined {
   const [nearest] = results.pins;
-  if (!nearest || !(countrywide || results.beyond))
-    return { center: origin.position, radiusKm: link.radiusKm };
-  const framed = results.pins
-    .slice(0, MATCHES_FRAMED)
-    .filter((pin) => metresBetween(nearest, pin) <= FRAMED_SPREAD_M);
-  return { fit: results.beyond ? [origin.position, ...framed] : framed };
+  // Saved places beyond the radius may only mean that the area has yet to load.
+  if (!countrywide && results.phase === 'loading') return undefined;
+  if (!nearest || !(countrywide || results.beyond)) return [];
+  return results.pins.slice(0, MATCHES_FRAMED).filter((pin) => metresBetween(nearest, pin) <= FRAMED_SPREAD_M);
 }
 
-/** Changes when the user looks for something else, and not when a chip or the minute changes the pins. */
-function subjectOf({ link, countrywide, results }: MapSearch): string {
-  const { around, radiusKm, q, giftId } = link;
-  return [
-    around && isArea(around) && around.code,
-    radiusKm,
-    q,
-    giftId,
-    (countrywide || results.beyond) && results.pins[0]?.id,
-    countrywide && results.phase === 'loading',
-  ].join();
+function frameOf(search: MapSearch): CameraRequest {
+  const { link, origin, results } = search;
+  const outliers = outliersOf(search) ?? [];
+  if (outliers.length === 0) return { center: origin.position, radiusKm: link.radiusKm };
+  return { fit: results.beyond ? [origin.position, ...outliers] : outliers };
 }
 
 interface MapCamera {
   camera: CameraRequest;
-  /** Where the user has moved the map to, if the app has not moved it since. */
+  /** Where the user has moved the map to, if the app has not framed it since. */
   pannedTo: Position | undefined;
   onPan: (centre: Position) => void;
   reframe: () => void;
 }
 
 /**
- * Frames each new search, and keeps the selected place in view. A late position does not take the map from a user
- * who has moved it or chosen a place. `coveredHeight` is how much of the map the selected place's card hides.
+ * Frames each new search, and keeps the selected place in view. A chip that leaves places in the radius moves
+ * nothing, and a late position does not take the map from a user who has moved it.
  */
-export function useMapCamera(
-  search: MapSearch,
-  selected: (Position & { id: string }) | undefined,
-  coveredHeight: number,
-): MapCamera {
-  const { origin } = search;
-  const seen = {
-    subject: subjectOf(search),
-    centre: `${origin.position.lat},${origin.position.lng}`,
-    selection: selected && `${selected.id} ${coveredHeight}`,
-  };
-  const [last, setLast] = useState(seen);
+export function useMapCamera(search: MapSearch, selected: Pin | undefined): MapCamera {
+  const { link, origin } = search;
+  const [last, setLast] = useState({ subject: '', outliers: '', centre: '', selection: '' });
   const [camera, setCamera] = useState(() => frameOf(search));
   const [pannedTo, setPannedTo] = useState<Position>();
 
@@ -65,16 +49,20 @@ export function useMapCamera(
     setPannedTo(undefined);
   }
 
+  const seen = {
+    subject: [link.radiusKm, link.q, link.giftId].join(),
+    outliers: outliersOf(search)?.map(({ id }) => id).join() ?? last.outliers,
+    centre: [origin.position.lat, origin.position.lng].join(),
+    selection: selected?.id ?? '',
+  };
+  const changed = (part: keyof typeof seen): boolean => seen[part] !== last[part];
   if (JSON.stringify(seen) !== JSON.stringify(last)) {
     setLast(seen);
-    const isUnderCamera = !!pannedTo && metresBetween(pannedTo, origin.position) < SAME_SPOT_M;
-    const followsCentre = origin.kind === 'chosen' ? !isUnderCamera : !pannedTo;
-    const isNewSearch =
-      seen.subject !== last.subject &&
-      !(isUnderCamera && 'center' in frameOf(search) && seen.centre !== last.centre);
+    const wasSentElsewhere =
+      !pannedTo || (origin.kind === 'chosen' && metresBetween(pannedTo, origin.position) > SAME_SPOT_M);
     if (selected) {
-      if (seen.selection !== last.selection) setCamera({ reveal: selected });
-    } else if (isNewSearch || (seen.centre !== last.centre && followsCentre)) reframe();
+      if (changed('selection')) setCamera({ reveal: selected });
+    } else if (changed('subject') || changed('outliers') || (changed('centre') && wasSentElsewhere)) reframe();
   }
 
   return { camera, pannedTo, onPan: setPannedTo, reframe };

@@ -67,6 +67,8 @@ function consoleTheme(mode: keyof typeof PALETTES): RaThemeOptions {
           containedPrimary: { '&:not(:disabled)': { background: colors.action, color: colors.onAction } },
         },
       },
+      // Clear of the vowels that Thai writes below the line.
+      MuiLink: { styleOverrides: { root: { textUnderlineOffset: '0.35em' } } },
       MuiTextField: { defaultProps: field },
       MuiFormControl: { defaultProps: field },
       MuiAutocomplete: { defaultProps: { fullWidth: true } },

@@ -12,6 +12,7 @@ import {
   useRefresh,
   useUpdate,
 } from 'react-admin';
+import { Link as RouteLink } from 'react-router';
 
 import { Badge } from '../design/badge';
 import { bangkokToday, dateText } from '../hours/bangkok-dates';
@@ -81,7 +82,8 @@ function Names({ place }: { place: ProviderRecord }): ReactElement {
   return (
     <Stack alignItems="flex-start" maxWidth={320} sx={{ overflowWrap: 'anywhere' }}>
       <Link
-        href={`#/providers/${place.id}`}
+        component={RouteLink}
+        to={`/providers/${place.id}`}
         onClick={(event) => event.stopPropagation()}
         variant="subtitle2"
         color="textPrimary"

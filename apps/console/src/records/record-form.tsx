@@ -93,7 +93,6 @@ export function RecordForm({
       resolver={resolver}
       onSubmit={save}
       warnWhenUnsavedChanges
-      formRootPathname={`/${resource}/`}
       disableInvalidFormNotification
       noValidate
     >

@@ -15,11 +15,12 @@ export const sameValue = (one: unknown, other: unknown): boolean =>
   JSON.stringify(one, withSortedKeys) === JSON.stringify(other, withSortedKeys);
 
 export function changesBetween(before: object, after: object): Changes {
-  const [from, to] = [before, after] as Record<string, unknown>[];
+  const from: Record<string, unknown> = { ...before };
+  const to: Record<string, unknown> = { ...after };
   return Object.fromEntries(
     Object.keys({ ...from, ...to })
-      .filter((field) => !sameValue(from![field], to![field]))
-      .map((field) => [field, { from: from![field], to: to![field] }]),
+      .filter((field) => !sameValue(from[field], to[field]))
+      .map((field) => [field, { from: from[field], to: to[field] }]),
   );
 }
 

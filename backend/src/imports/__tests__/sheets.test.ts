@@ -141,7 +141,7 @@ test('a file past a limit is refused before it is read', async () => {
   archive.writeUInt32LE(IMPORT_LIMITS.unpackedBytes + 1, unpackedSizeAt);
   expect((await attempt(archive)).problems).toEqual([expect.stringMatching(/unpacks to more than 256 MB/)]);
 
-  const long = await attempt(`${cells[0]}\n${',A,shop,13.7,100.5\n'.repeat(IMPORT_LIMITS.rows + 1)}`);
+  const long = await attempt(`${cells[0]}\n${',A,shop,13.7,100.5,,\n'.repeat(IMPORT_LIMITS.rows + 1)}`);
   expect(long.problems).toEqual([expect.stringMatching(/more than 250,000 rows/)]);
 });
 

@@ -1,6 +1,6 @@
 import EventIcon from '@mui/icons-material/Event';
 import { holidayInputSchema } from '@petcare/domain/admin/holiday-input';
-import type { Holiday } from '@petcare/domain/hours/holidays';
+import { A_LEAP_YEAR, type Holiday } from '@petcare/domain/hours/holidays';
 import { DataTable, type RaRecord, type ResourceProps, TextInput } from 'react-admin';
 
 import { FieldRow, Section } from '../design/section';
@@ -9,11 +9,9 @@ import { RecordList, RecordTable, searchFilter } from '../records/record-list';
 import { recordPages } from '../records/record-pages';
 import { MovingHolidaysPrompt } from './moving-holidays-prompt';
 
-const A_LEAP_YEAR = '2024';
-
 const holidayDateText = (date: string): string =>
   date.length === 'MM-DD'.length
-    ? dateText(`${A_LEAP_YEAR}-${date}`).replace(A_LEAP_YEAR, 'every year')
+    ? dateText(`${A_LEAP_YEAR}-${date}`).replace(String(A_LEAP_YEAR), 'every year')
     : dateText(date);
 
 export const holidayResource: ResourceProps = {

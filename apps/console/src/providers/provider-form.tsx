@@ -37,7 +37,7 @@ function DetailsSection({ saved }: { saved?: ProviderRecord }): ReactElement {
         sx={{
           '& .MuiFormGroup-root': {
             display: 'grid',
-            gridTemplateColumns: 'repeat(auto-fill, minmax(170px, 1fr))',
+            gridTemplateColumns: 'repeat(auto-fill, minmax(180px, 1fr))',
           },
           '& .MuiFormControlLabel-root': { mr: 0 },
         }}

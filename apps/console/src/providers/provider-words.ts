@@ -1,23 +1,11 @@
 import type { CoveredFact } from '@petcare/domain/admin/coverage';
 import { writtenPhone } from '@petcare/domain/directory/phone-number';
 import type { Category, Provider } from '@petcare/domain/directory/provider';
+import { places } from '@petcare/mobile/src/i18n/topics/places';
 
 export type ProviderRecord = Provider & { ref: string; revision: number; editedFields: string[] };
 
-export const CATEGORY_NAMES: Record<Category, string> = {
-  hospital: 'Animal hospital',
-  specialist: 'Specialist clinic',
-  h24: '24 hours',
-  emergency: 'Emergency care',
-  blood: 'Blood transfusion',
-  grooming: 'Grooming',
-  boarding: 'Boarding',
-  shop: 'Pet shop',
-  pool: 'Swimming pool',
-  cafe: 'Café',
-  restaurant: 'Restaurant',
-  mall: 'Shopping mall',
-};
+export const CATEGORY_NAMES: Record<Category, string> = places.en.categories;
 
 export const FACT_NAMES: Record<CoveredFact, string> = {
   hours: 'Hours',

@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   '@rnmapbox',
   '@shopify/flash-list',
+  'uuid',
   'kdbush',
   'flatbush',
   'flatqueue',

@@ -13,6 +13,7 @@ import { useWhereabouts } from '@/stores/whereabouts-store';
 import { resetFakeApi } from './fake-api';
 import { resetLocation } from './fake-location';
 import { resetNetwork } from './fake-network';
+import { resetNotifications } from './fake-notifications';
 import { secrets } from './fake-secure-store';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,6 +27,7 @@ jest.mock(
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
+jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
@@ -46,6 +48,7 @@ beforeEach(async () => {
   resetFakeApi();
   resetLocation();
   resetNetwork();
+  resetNotifications();
   secrets.clear();
   setBearer(undefined);
   useSession.setState(useSession.getInitialState());

@@ -4,6 +4,7 @@ import { profile } from './topics/profile';
 import { map } from './topics/map';
 import { places } from './topics/places';
 import { refusals } from './topics/refusals';
+import { reminders } from './topics/reminders';
 import { validation } from './topics/validation';
 
 export const TOPICS = {
@@ -13,5 +14,6 @@ export const TOPICS = {
   map,
   places,
   refusals,
+  reminders,
   validation,
 };

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CareBackground } from '@/components/care/care-background';
 import { ToastHost } from '@/components/controls/toast-host';
 import { usePalette, useScheme } from '@/design/use-palette';
 
@@ -39,6 +40,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="sign-in" options={{ presentation: 'modal' }} />
         </Stack>
         <ToastHost />
+        <CareBackground />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -14,6 +14,8 @@ export const validation = defineTopic({
     invalid: 'Check this value',
     // A schema names one of these with `params: { reason }` on a refinement.
     reasons: {
+      futureDate: 'This date is in the future',
+      ageNeeded: 'Enter the years, the months or both',
       sixDigits: 'Enter the 6 digits from the e-mail',
     },
   },
@@ -29,6 +31,8 @@ export const validation = defineTopic({
     date: 'โปรดกรอกวันที่ให้ถูกต้อง',
     invalid: 'โปรดตรวจสอบข้อมูลนี้',
     reasons: {
+      futureDate: 'วันที่ต้องไม่เกินวันนี้',
+      ageNeeded: 'โปรดกรอกอายุเป็นปีหรือเดือน',
       sixDigits: 'โปรดกรอกรหัส 6 หลักจากอีเมล',
     },
   },

@@ -5,6 +5,7 @@ import type { ImportProgress, ImportReport } from '@petcare/domain/imports/repor
 import { BadInput } from './bad-input';
 
 const MAX_PROBLEMS = 50;
+const MAX_CAUSE_LENGTH = 400;
 const MAX_EXAMPLES = 100;
 const SLICE_ROWS = 250;
 
@@ -45,7 +46,7 @@ export class ImportRun {
 
   /** Refuses the whole file. The work goes on for a while, so that its author can fix many rows at once. */
   refuse(where: string, cause: string): void {
-    if (this.report.problems.push(`${where}: ${cause}`) >= MAX_PROBLEMS)
+    if (this.report.problems.push(`${where}: ${cause.slice(0, MAX_CAUSE_LENGTH)}`) >= MAX_PROBLEMS)
       throw new BadInput(`Stopped after ${MAX_PROBLEMS} problems.`);
   }
 

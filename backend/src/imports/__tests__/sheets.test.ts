@@ -123,6 +123,7 @@ test.each<[string | Uint8Array, RegExp, string?]>([
   [windows874(TYPED), /not UTF-8.*--encoding windows-874/],
   [TYPED, /is UTF-8, not windows-874/, 'windows-874'],
   [TYPED, /not an encoding/, 'thai'],
+  [FULL + ','.repeat(300_000), /row is over 100,000 characters/],
   ['', /No header row/],
   [`${cells[0]}\n`, /nothing to import/],
   [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls/],

@@ -6,6 +6,8 @@ import type { ImportRun } from '../import-run';
 
 const RECORD_SEPARATOR = '\x1e';
 const MAX_DEPTH = 32;
+// An outline of half a million points.
+const MAX_RECORD_TOKENS = 3_000_000;
 
 const DEPTH_STEP: Partial<Record<TokenType, number>> = {
   [TokenType.LEFT_BRACE]: 1,
@@ -30,14 +32,20 @@ export async function* jsonRecords(file: InputFile, run: ImportRun): AsyncGenera
   const found: unknown[] = [];
   let given = 0;
   let depth = 0;
+  let tokens = 0;
+  const take = (record: unknown): void => {
+    found.push(record);
+    tokens = 0;
+  };
   parser.onToken = ({ token }) => {
     depth += DEPTH_STEP[token] ?? 0;
     if (depth > MAX_DEPTH) throw new BadInput(`The JSON is nested more than ${MAX_DEPTH} deep.`);
+    if (++tokens > MAX_RECORD_TOKENS) throw new BadInput(`Feature ${given + found.length + 1} is too large.`);
   };
   parser.onValue = ({ value, key, parent, stack }) => {
     // Taking each record out of its list keeps the document from piling up in memory.
-    if (Array.isArray(parent)) found.push(parent.pop());
-    else if (stack.length === 0 && !holdsRecords(value)) found.push(value);
+    if (Array.isArray(parent)) take(parent.pop());
+    else if (stack.length === 0 && !holdsRecords(value)) take(value);
     else if (key === 'remark' && typeof value === 'string' && value.includes('error'))
       throw new BadInput(`Overpass did not finish: ${quoted(value)}. Run the query again.`);
   };

@@ -6,7 +6,15 @@ import { providers } from '../../providers/tables';
 import { duplicatePairs } from '../tables';
 import { lockPlaces } from './apply-places';
 import { combineFacts } from './combine-facts';
-import { agree, FACT_GROUPS, isEdited, pickGroups, statedGroups } from './fact-groups';
+import {
+  agree,
+  FACT_GROUPS,
+  type FactGroup,
+  isEdited,
+  pickGroups,
+  statedGroups,
+  states,
+} from './fact-groups';
 import { knownFacts, type Place } from './place-state';
 import { type Doubt, loadStates, queueForReview, saveListings, savePlaces } from './place-store';
 
@@ -19,10 +27,12 @@ const isWaiting = eq(duplicatePairs.keptBoth, false);
 
 const alreadySettled = (): Refusal => new Refusal('NOT_FOUND', 'This pair has already been settled.');
 
-/** The kept place's values win, and the dropped one fills its gaps. */
+/** The kept place's values win, and the dropped one fills its gaps, save those that an admin made. */
 function mergedPlace(kept: Place, dropped: Place): Place {
   const all = combineFacts([knownFacts(kept), knownFacts(dropped)]);
-  const gained = statedGroups(all).filter((group) => !agree(kept, all, group));
+  const wasCleared = (group: FactGroup): boolean =>
+    isEdited(kept.editedFields, group) && !states(kept, group);
+  const gained = statedGroups(all).filter((group) => !agree(kept, all, group) && !wasCleared(group));
   const gainedEdits = gained.filter((group) => isEdited(dropped.editedFields, group));
   return {
     ...kept,
@@ -44,9 +54,9 @@ export async function mergePair(
     .where(and(eq(duplicatePairs.id, pairId), isWaiting))
     .returning();
   if (!pair) throw alreadySettled();
-  const states = await loadStates(transaction, [pair.firstId, pair.secondId]);
+  const stored = await loadStates(transaction, [pair.firstId, pair.secondId]);
   const dropId = keepId === pair.firstId ? pair.secondId : pair.firstId;
-  const [kept, dropped] = [states.get(keepId), states.get(dropId)];
+  const [kept, dropped] = [stored.get(keepId), stored.get(dropId)];
   if (!kept || !dropped) throw new Refusal('BAD_REQUEST', 'The place to keep is not one of this pair.');
 
   const place = mergedPlace(kept.place, dropped.place);

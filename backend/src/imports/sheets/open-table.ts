@@ -41,9 +41,21 @@ function hasManyLines({ buffer, byteOffset, length }: Uint8Array): boolean {
   });
 }
 
+/** The parser limits a row's text but not its cells, so a line of bare separators could fill the memory. */
+async function* withShortLines(text: AsyncIterable<string>): AsyncGenerator<string> {
+  let unbroken = 0;
+  for await (const piece of text) {
+    unbroken = /[\r\n]/.test(piece) ? 0 : unbroken + piece.length;
+    if (unbroken > CSV_OPTIONS.max_record_size) throw new BadInput('A row is over 100,000 characters long.');
+    yield piece;
+  }
+}
+
 async function* csvRows(text: AsyncIterable<string>, delimiter: string): AsyncGenerator<string[]> {
   try {
-    yield* Readable.from(text, { highWaterMark: 1 }).compose(parse({ ...CSV_OPTIONS, delimiter }));
+    yield* Readable.from(withShortLines(text), { highWaterMark: 1 }).compose(
+      parse({ ...CSV_OPTIONS, delimiter }),
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const cause = error.code === 'CSV_MAX_RECORD_SIZE' ? 'it is too long, or ' : '';

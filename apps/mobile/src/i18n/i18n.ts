@@ -48,6 +48,11 @@ export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;
 }
 
+export function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 /** Switches at once, and remembers the choice on this device. */
 export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);

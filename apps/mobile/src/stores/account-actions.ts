@@ -1,6 +1,6 @@
 import type { Preferences } from '@petcare/domain/accounts/account';
 
-import { currentLanguage, i18n } from '@/i18n/i18n';
+import { currentLanguage, onLanguageChange } from '@/i18n/i18n';
 import { accountsApi } from '@/services/accounts-api';
 import { onReconnect, onReturnToApp } from '@/services/app-events';
 import { createTurns } from '@/services/in-turn';
@@ -27,12 +27,9 @@ export function keepAccountCurrent(): () => void {
     onSessionEvent(({ type }) => type === 'signed-in' && refresh()),
     onReconnect(refresh),
     onReturnToApp(refresh),
+    onLanguageChange(refresh),
   ];
-  i18n.on('languageChanged', refresh);
-  return () => {
-    stops.forEach((stop) => stop());
-    i18n.off('languageChanged', refresh);
-  };
+  return () => stops.forEach((stop) => stop());
 }
 
 /** Works without a connection: the device forgets the token whether or not the server hears of it. */

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { withSignIn } from '@/navigation/with-sign-in';
+import { care, useCare } from '@/stores/care-store';
 import { onSessionEvent } from '@/stores/session-store';
 import { answer, calls, neverAnswers, refusal } from '@/testing/fake-api';
 import { phoneLocation } from '@/testing/fake-location';
 import { setOnline } from '@/testing/fake-network';
+import { phone } from '@/testing/fake-notifications';
 import { secrets } from '@/testing/fake-secure-store';
 import { OWNER, passTime, renderApp } from '@/testing/render-app';
 
@@ -161,6 +163,28 @@ describe('Profile', () => {
     await renderApp('/profile');
     await press(/Not allowed yet/);
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
+  });
+
+  test('turning care reminders back on asks for permission', async () => {
+    await renderApp('/profile', { user: OWNER });
+    await press(/Care reminders/, 'switch');
+    expect(screen.getByRole('switch', { name: /Care reminders/ })).not.toBeChecked();
+    await press(/Care reminders/, 'switch');
+    expect(phone.status).toBe('granted');
+  });
+
+  test('asks before signing out with unsent changes', async () => {
+    await renderApp('/profile', { user: OWNER });
+    await act(() => care.renameHome('Baan Mali'));
+    await press('Sign out');
+    expect(screen.getByText('1 change has not been sent')).toBeOnTheScreen();
+    await press('Stay signed in');
+    expect([events, useCare.getState().home.name]).toEqual([['signed-in'], 'Baan Mali']);
+
+    await press('Sign out');
+    await press('Sign out anyway');
+    expect(events).toContain('signed-out');
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(OWNER.id))).toEqual([]);
   });
 
   test('signs out without waiting for the server', async () => {

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@petcare/domain/language';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, check, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { textArray } from '../database/constraints';
 
@@ -64,6 +64,13 @@ export const homes = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** Empty until the owner names it; the app then shows "My home" in their language. */
     name: text().notNull().default(''),
+    nameStamp: bigint({ mode: 'number' }).notNull().default(0),
+    nameVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** The number of the last change to the home or its records. */
+    lastVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** Change numbers mean something only within an epoch. A restore starts a new one. */
+    syncEpoch: uuid().notNull().defaultRandom(),
+    recordCount: integer().notNull().default(0),
   },
   (table) => [check('homes_name', sql`char_length(${table.name}) <= 40`)],
 );

@@ -1,3 +1,4 @@
+import { templateResource } from '../care/template-resource';
 import type { Feature } from '../core/feature';
 import { changeLogResource } from './change-log-resource';
 import { coverageRoutes } from './coverage';
@@ -14,5 +15,6 @@ export const ADMIN_FEATURES: Feature[] = [
   duplicateRoutes,
   fileRoutes,
   holidayResource,
+  templateResource,
   changeLogResource,
 ];

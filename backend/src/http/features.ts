@@ -1,6 +1,7 @@
 import { accountRoutes } from '../accounts/account-routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
 import { ADMIN_FEATURES } from '../admin/features';
+import { careRoutes } from '../care/care-routes';
 import type { Feature } from '../core/feature';
 import { directoryFeature } from '../providers/directory-feature';
 import { healthRoutes } from './health-routes';
@@ -10,5 +11,6 @@ export const FEATURES: Feature[] = [
   directoryFeature,
   signInRoutes,
   accountRoutes,
+  careRoutes,
   ...ADMIN_FEATURES,
 ];

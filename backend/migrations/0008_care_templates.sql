@@ -1,0 +1,25 @@
+CREATE TRIGGER template_steps_revision BEFORE UPDATE ON template_steps FOR EACH ROW EXECUTE FUNCTION raise_revision();
+--> statement-breakpoint
+INSERT INTO template_steps (species, step_id, type, title_th, title_en, age_weeks, repeat_months) VALUES
+  ('dog', 'core-8w', 'vaccine', 'วัคซีนรวมและโรคฉี่หนู เข็มที่ 1', 'Core vaccine with leptospirosis, dose 1', 8, NULL),
+  ('dog', 'core-12w', 'vaccine', 'วัคซีนรวมและโรคฉี่หนู เข็มที่ 2', 'Core vaccine with leptospirosis, dose 2', 12, NULL),
+  ('dog', 'core-16w', 'vaccine', 'วัคซีนรวมและโรคฉี่หนู เข็มที่ 3', 'Core vaccine with leptospirosis, dose 3', 16, NULL),
+  ('dog', 'core-26w', 'vaccine', 'วัคซีนรวมและโรคฉี่หนู เข็มที่ 4', 'Core vaccine with leptospirosis, dose 4', 26, NULL),
+  ('dog', 'rabies-12w', 'vaccine', 'วัคซีนพิษสุนัขบ้า เข็มที่ 1', 'Rabies vaccine, dose 1', 12, NULL),
+  ('dog', 'rabies-16w', 'vaccine', 'วัคซีนพิษสุนัขบ้า เข็มที่ 2', 'Rabies vaccine, dose 2', 16, NULL),
+  ('dog', 'rabies-yearly', 'vaccine', 'วัคซีนพิษสุนัขบ้าประจำปี', 'Yearly rabies vaccine', 52, 12),
+  ('dog', 'booster-yearly', 'vaccine', 'วัคซีนกระตุ้นและตรวจสุขภาพประจำปี', 'Yearly booster and check-up', 52, 12),
+  ('dog', 'deworming', 'deworming', 'ถ่ายพยาธิ', 'Deworming', 8, 1),
+  ('dog', 'flea-tick', 'flea_tick', 'ป้องกันเห็บหมัด', 'Flea and tick prevention', 8, 1),
+  ('cat', 'core-8w', 'vaccine', 'วัคซีนรวม เข็มที่ 1', 'Core vaccine, dose 1', 8, NULL),
+  ('cat', 'core-12w', 'vaccine', 'วัคซีนรวม เข็มที่ 2', 'Core vaccine, dose 2', 12, NULL),
+  ('cat', 'core-16w', 'vaccine', 'วัคซีนรวม เข็มที่ 3', 'Core vaccine, dose 3', 16, NULL),
+  ('cat', 'core-26w', 'vaccine', 'วัคซีนรวม เข็มที่ 4', 'Core vaccine, dose 4', 26, NULL),
+  ('cat', 'leukaemia-8w', 'vaccine', 'วัคซีนลิวคีเมียแมว เข็มที่ 1', 'Feline leukaemia vaccine, dose 1', 8, NULL),
+  ('cat', 'leukaemia-12w', 'vaccine', 'วัคซีนลิวคีเมียแมว เข็มที่ 2', 'Feline leukaemia vaccine, dose 2', 12, NULL),
+  ('cat', 'rabies-12w', 'vaccine', 'วัคซีนพิษสุนัขบ้า เข็มที่ 1', 'Rabies vaccine, dose 1', 12, NULL),
+  ('cat', 'rabies-16w', 'vaccine', 'วัคซีนพิษสุนัขบ้า เข็มที่ 2', 'Rabies vaccine, dose 2', 16, NULL),
+  ('cat', 'rabies-yearly', 'vaccine', 'วัคซีนพิษสุนัขบ้าประจำปี', 'Yearly rabies vaccine', 52, 12),
+  ('cat', 'booster-yearly', 'vaccine', 'วัคซีนกระตุ้นและตรวจสุขภาพประจำปี', 'Yearly booster and check-up', 52, 12),
+  ('cat', 'deworming', 'deworming', 'ถ่ายพยาธิ', 'Deworming', 8, 1),
+  ('cat', 'flea-tick', 'flea_tick', 'ป้องกันเห็บหมัด', 'Flea and tick prevention', 8, 1);

@@ -3,6 +3,7 @@ import { common } from './topics/common';
 import { profile } from './topics/profile';
 import { map } from './topics/map';
 import { places } from './topics/places';
+import { mapCanvas } from './topics/map-canvas';
 import { refusals } from './topics/refusals';
 import { reminders } from './topics/reminders';
 import { validation } from './topics/validation';
@@ -13,6 +14,7 @@ export const TOPICS = {
   profile,
   map,
   places,
+  mapCanvas,
   refusals,
   reminders,
   validation,

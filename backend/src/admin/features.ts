@@ -1,5 +1,8 @@
 import { templateResource } from '../care/template-resource';
 import type { Feature } from '../core/feature';
+import { reportResource } from '../corrections/report-resource';
+import { giftResource } from '../gifts/gift-resource';
+import { messageResource } from '../inbox/message-resource';
 import { changeLogResource } from './change-log-resource';
 import { coverageRoutes } from './coverage';
 import { duplicateRoutes } from './duplicate-routes';
@@ -16,5 +19,8 @@ export const ADMIN_FEATURES: Feature[] = [
   fileRoutes,
   holidayResource,
   templateResource,
+  giftResource,
+  messageResource,
+  reportResource,
   changeLogResource,
 ];

@@ -12,6 +12,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../core/feature';
 import { Refusal } from '../core/refusal';
+import { providersAccepting } from '../gifts/provider-links';
 import type { LiveDirectory } from './live-directory';
 import { providers } from './tables';
 
@@ -35,7 +36,8 @@ export const providerRoutes: FastifyPluginAsyncZod<Context> = async (
       },
     },
     async ({ query }, reply) => {
-      const found = findPlaces(directory.places, { ...query, at: query.at ?? now() });
+      const accepting = query.giftId ? await providersAccepting(database, query.giftId) : undefined;
+      const found = findPlaces(directory.places, { ...query, at: query.at ?? now() }, accepting);
       // Fastify sends a buffer as it is, so the schema above only describes it.
       return reply.type('application/json; charset=utf-8').send(directory.places.toJson(found) as never);
     },

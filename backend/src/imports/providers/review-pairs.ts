@@ -1,7 +1,9 @@
 import { and, eq, or } from 'drizzle-orm';
 
 import { Refusal } from '../../core/refusal';
+import { moveReportLinks } from '../../corrections/provider-links';
 import type { Database } from '../../database/database';
+import { moveGiftLinks } from '../../gifts/provider-links';
 import { providers } from '../../providers/tables';
 import { duplicatePairs } from '../tables';
 import { lockPlaces } from './apply-places';
@@ -21,7 +23,10 @@ import { type Doubt, loadStates, queueForReview, saveListings, savePlaces } from
 type Pair = typeof duplicatePairs.$inferSelect;
 
 /** Each points one feature's rows at the kept place, before the dropped one is deleted. */
-const LINK_MOVERS: ((transaction: Database, droppedId: string, keptId: string) => Promise<void>)[] = [];
+const LINK_MOVERS: ((transaction: Database, droppedId: string, keptId: string) => Promise<void>)[] = [
+  moveGiftLinks,
+  moveReportLinks,
+];
 
 const isWaiting = eq(duplicatePairs.keptBoth, false);
 

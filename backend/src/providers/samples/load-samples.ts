@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/database';
+import { loadSampleGifts, removeSampleGifts } from '../../gifts/sample-gifts';
+import { loadSampleMessages, removeSampleMessages } from '../../inbox/sample-messages';
 import { providers } from '../tables';
 import { samplePlaces } from './sample-places';
 
@@ -13,11 +15,15 @@ export async function loadSamples(database: Database, now: number): Promise<void
       sample: true,
     }));
     await transaction.insert(providers).values(places);
+    await loadSampleGifts(transaction, now);
+    await loadSampleMessages(transaction, now);
   });
 }
 
 /** Removes all fictional content. Returns how many places went. */
 export async function removeSamples(transaction: Database): Promise<number> {
+  await removeSampleGifts(transaction);
+  await removeSampleMessages(transaction);
   const removed = await transaction
     .delete(providers)
     .where(eq(providers.sample, true))

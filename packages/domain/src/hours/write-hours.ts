@@ -5,7 +5,7 @@ import { type Span, toTimetable, usualSpans } from './timetable';
 
 const OSM_DAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
-const writeSpans = (spans: Span[]): string =>
+export const writeSpans = (spans: Span[]): string =>
   spans.map((span) => span.map(timeOfMinutes).join('-')).join(',');
 
 /** Weekly hours in OSM syntax, which `readHours` reads back unchanged. Unknown hours are empty. */

@@ -1,21 +1,27 @@
 import { account } from './topics/account';
 import { common } from './topics/common';
+import { gifts } from './topics/gifts';
+import { inbox } from './topics/inbox';
 import { profile } from './topics/profile';
 import { map } from './topics/map';
 import { places } from './topics/places';
 import { mapCanvas } from './topics/map-canvas';
 import { refusals } from './topics/refusals';
 import { reminders } from './topics/reminders';
+import { reports } from './topics/reports';
 import { validation } from './topics/validation';
 
 export const TOPICS = {
   account,
   common,
+  gifts,
+  inbox,
   profile,
   map,
   places,
   mapCanvas,
   refusals,
   reminders,
+  reports,
   validation,
 };

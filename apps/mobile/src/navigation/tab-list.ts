@@ -5,5 +5,7 @@ import type { IconName } from '@/design/icon-symbols';
 /** In the order shown. `route` is the file's name in `app/(tabs)`. */
 export const TAB_LIST = [
   { route: 'index', title: 'common.tabs.map', icon: 'map' },
+  { route: 'gifts', title: 'common.tabs.gifts', icon: 'gift' },
+  { route: 'inbox', title: 'common.tabs.inbox', icon: 'inbox' },
   { route: 'profile', title: 'common.tabs.profile', icon: 'profile' },
 ] as const satisfies { route: string; title: ParseKeys; icon: IconName }[];

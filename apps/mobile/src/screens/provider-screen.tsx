@@ -12,6 +12,8 @@ import { ContactCard } from '@/components/place-detail/contact-card';
 import { OpeningHoursCard } from '@/components/place-detail/opening-hours-card';
 import { PlaceIdentity } from '@/components/place-detail/place-identity';
 import { Provenance } from '@/components/place-detail/provenance';
+import { ReportMistakeLink } from '@/components/corrections/report-links';
+import { ProviderGifts } from '@/components/gifts/provider-gifts';
 import { ConnectionNotice } from '@/components/places/connection-notice';
 import { placePath } from '@/components/places/open-place';
 import { PlaceActions } from '@/components/places/place-actions';
@@ -78,7 +80,9 @@ export default function ProviderScreen(): ReactElement {
         <ContactCard place={place} />
         <OpeningHoursCard timetable={pin.timetable} hoursText={details?.hoursText} clock={clock} />
       </View>
+      <ProviderGifts providerId={pin.id} />
       {details && <Provenance {...details} />}
+      <ReportMistakeLink providerId={pin.id} />
     </Page>
   );
 }

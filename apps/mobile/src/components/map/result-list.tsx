@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/controls/notice';
 import { LoadingPanel, StatePanel } from '@/components/controls/state-panel';
 import { Text } from '@/components/controls/text';
+import { ReportMissingLink } from '@/components/corrections/report-links';
 import type { NoMapReason } from '@/components/map-canvas/map-canvas-props';
 import { ConnectionNotice } from '@/components/places/connection-notice';
 import { openPlace } from '@/components/places/open-place';
@@ -108,6 +109,7 @@ export function ResultList({ search, noMap, onChange, trailing }: Props): ReactE
           </View>
         </View>
       }
+      ListFooterComponent={<ReportMissingLink near={search.origin.position} />}
       ListEmptyComponent={<NoResults search={search} onChange={onChange} />}
     />
   );

@@ -5,14 +5,17 @@ import { NumberInput, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { FieldRow, Section } from '../design/section';
+import { PinMap } from '../map/pin-map';
 import { pastedPosition } from './pasted-position';
 
+const positionSchema = providerFactsSchema.pick({ lat: true, lng: true });
 
 export function PositionSection(): ReactElement {
   const { setValue } = useFormContext<ProviderFacts>();
   const [lat, lng, guessed] = useWatch<ProviderFacts, ['lat', 'lng', 'districtGuessed']>({
     name: ['lat', 'lng', 'districtGuessed'],
   });
+  const position = positionSchema.safeParse({ lat, lng }).data;
 
   function place(to: Position): void {
     for (const axis of ['lat', 'lng'] as const)
@@ -31,6 +34,7 @@ export function PositionSection(): ReactElement {
       title="Position"
       note="Click the map or drag the pin. For an exact spot, paste coordinates or a Google Maps link into either box."
     >
+      <PinMap position={position} onPlace={place} />
       <FieldRow>
         <NumberInput source="lat" label="Latitude" onPaste={takePaste} />
         <NumberInput source="lng" label="Longitude" onPaste={takePaste} />

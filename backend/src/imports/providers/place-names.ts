@@ -6,6 +6,8 @@ export interface ComparableName {
   own: string;
   /** Which of dogs and cats it names. */
   species: string;
+  digits: string;
+  isThai: boolean;
 }
 
 const COMMON_ENGLISH =
@@ -19,26 +21,32 @@ const SPECIES = [/\bdogs?\b|สุนัข|หมา/i, /\bcats?\b|แมว/i]
 const MIN_PART_LENGTH = 4;
 const MIN_SHARED_PAIRS = 0.7;
 
-export const comparableName = (name: string): ComparableName => ({
-  whole: foldText(name),
-  own: foldText(name.replace(COMMON_ENGLISH, ' ')).replace(COMMON_THAI, ''),
-  species: SPECIES.map((words, index) => (words.test(name) ? index : '')).join(''),
-});
+export function comparableName(name: string): ComparableName {
+  const own = foldText(name.replace(COMMON_ENGLISH, ' ')).replace(COMMON_THAI, '');
+  return {
+    whole: foldText(name),
+    own,
+    species: SPECIES.map((words, index) => (words.test(name) ? index : '')).join(''),
+    digits: own.replace(/\D/g, ''),
+    isThai: /[ก-ฮ]/.test(own),
+  };
+}
 
 export const oneHoldsOther = (a: string, b: string): boolean => a.includes(b) || b.includes(a);
 
-function sharedLetterPairs(a: string, b: string): number {
-  let shared = 0;
-  for (let index = 0; index < a.length - 1; index++) if (b.includes(a.slice(index, index + 2))) shared++;
-  return shared / (Math.max(a.length, b.length) - 1);
+function sharesMostLetterPairs(short: string, long: string): boolean {
+  let spare = short.length - 1 - MIN_SHARED_PAIRS * (long.length - 1);
+  for (let index = 0; index < short.length - 1 && spare >= 0; index++)
+    if (!long.includes(short.slice(index, index + 2))) spare--;
+  return spare >= 0;
 }
 
 /** Alike enough to be a misspelling or a longer form. Different numbers mark different branches. */
-export function resemble({ own: a }: ComparableName, { own: b }: ComparableName): boolean {
-  if (a === b) return a !== '';
-  const [short, long] = a.length < b.length || (a.length === b.length && a < b) ? [a, b] : [b, a];
-  if (short.length < MIN_PART_LENGTH) return false;
-  const [shortDigits, longDigits] = [short, long].map((name) => name.replace(/\D/g, ''));
-  if (shortDigits && longDigits && shortDigits !== longDigits) return false;
-  return long.includes(short) || sharedLetterPairs(short, long) >= MIN_SHARED_PAIRS;
+export function resemble(x: ComparableName, y: ComparableName): boolean {
+  if (x.own === y.own) return x.own !== '';
+  if (x.digits && y.digits && x.digits !== y.digits) return false;
+  const inOrder = x.own.length === y.own.length ? x.own < y.own : x.own.length < y.own.length;
+  const short = inOrder ? x.own : y.own;
+  const long = inOrder ? y.own : x.own;
+  return short.length >= MIN_PART_LENGTH && (long.includes(short) || sharesMostLetterPairs(short, long));
 }

@@ -1,5 +1,6 @@
 import { and, eq, or } from 'drizzle-orm';
 
+import { moveCareLinks } from '../../care/provider-links';
 import { Refusal } from '../../core/refusal';
 import { moveReportLinks } from '../../corrections/provider-links';
 import type { Database } from '../../database/database';
@@ -24,6 +25,7 @@ type Pair = typeof duplicatePairs.$inferSelect;
 
 /** Each points one feature's rows at the kept place, before the dropped one is deleted. */
 const LINK_MOVERS: ((transaction: Database, droppedId: string, keptId: string) => Promise<void>)[] = [
+  moveCareLinks,
   moveGiftLinks,
   moveReportLinks,
 ];

@@ -4,8 +4,11 @@ import { IMPORT_KINDS } from '@petcare/domain/imports/report';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { pets } from '../../care/tables';
 import { readSettings } from '../../core/settings';
 import { createServer } from '../../http/create-server';
+import { addGift } from '../../testing/add-gift';
+import { addProviders } from '../../testing/add-providers';
 import { signUpOwner } from '../../testing/sign-up-owner';
 import { type StandIn, startStandIn } from '../../testing/stand-in';
 import { removeAdmin, saveAdmin } from '../accounts';
@@ -62,8 +65,45 @@ test("an owner's password opens no console, and an admin's token no owner's data
   expect(await statusWith(await newToken(), '/v1/me')).toBe(401);
 });
 
+/** Keeps a pet, claims a gift for it and reports a place. Gives what is private in that. */
+async function useTheApp({ user, headers }: Awaited<ReturnType<typeof signUpOwner>>) {
+  const pet = {
+    id: randomUUID(),
+    name: 'Private Pet',
+    breed: '',
+    notes: 'Private notes',
+    birthDate: '2025-01-01',
+  };
+  await standIn.database
+    .insert(pets)
+    .values({
+      ...pet,
+      userId: user.id,
+      species: 'cat',
+      sex: 'f',
+      birthEstimated: false,
+      createdAt: 0,
+      stamp: 1,
+      version: 1,
+    });
+  const places = await addProviders(standIn, [{}]);
+  const gift = await addGift(standIn, places);
+  const post = (url: string, payload: object) =>
+    standIn.server.inject({
+      method: 'POST',
+      url,
+      payload,
+      headers: { ...headers, 'idempotency-key': randomUUID() },
+    });
+  const claim = await post(`/v1/gifts/${gift.id}/claims`, { petId: pet.id });
+  const report = await post('/v1/reports', { kind: 'closed', providerId: places[0]!.id, note: '' });
+  expect([claim.json().code, report.statusCode]).toEqual([expect.stringMatching(/^[A-Z0-9]{8}$/), 204]);
+  return [pet.id, pet.name, pet.notes, claim.json().code];
+}
+
 test("nothing that an admin can read holds an owner's details, or any secret", async () => {
   const owner = await signUpOwner(standIn);
+  const secrets = await useTheApp(owner);
   const token = await newToken();
   const [stored] = await standIn.database.select().from(adminSessions);
   const lists = adminRoutes.filter(({ method, url }) => method === 'GET' && !url.includes(':'));
@@ -71,7 +111,7 @@ test("nothing that an admin can read holds an owner's details, or any secret", a
   for (const url of urls) {
     const { statusCode, body } = await withExtraRoute.inject({ url, headers: bearer(token) });
     expect(statusCode, url).toBe(200);
-    for (const secret of [owner.user.email, owner.user.id, '$argon2', stored!.tokenHash])
+    for (const secret of [...secrets, owner.user.email, owner.user.id, '$argon2', stored!.tokenHash])
       expect(body, url).not.toContain(secret);
   }
 });

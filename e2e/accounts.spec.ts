@@ -87,3 +87,15 @@ test('Profile keeps the language and the news switch, and deletes the account', 
   await expect(page.getByText('คุณยังไม่ได้เข้าสู่ระบบ')).toBeVisible();
   expect(await account()).toMatchObject({ code: 'SIGN_IN_NEEDED' });
 });
+
+test('a guest who signs in from a protected tab comes back to it', async ({ page, standIn }) => {
+  const { user, password } = await signUpOwner(standIn);
+  await page.goto('/profile');
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await button(page, 'Sign in').click();
+  await field(page, 'E-mail').fill(user.email);
+  await field(page, 'Password').fill(password);
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/inbox');
+  await expect(button(page, 'Sign in')).toBeHidden();
+});

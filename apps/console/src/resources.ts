@@ -8,6 +8,7 @@ import { holidayResource } from './holidays/holiday-resource';
 import { messageResource } from './messages/message-resource';
 import { providerResource } from './providers/provider-resource';
 import { reportResource } from './reports/report-resource';
+import { templateResource } from './templates/template-resource';
 
 /** In the order of the menu. */
 export const RESOURCES: ResourceProps[] = [
@@ -17,6 +18,7 @@ export const RESOURCES: ResourceProps[] = [
   giftResource,
   messageResource,
   holidayResource,
+  templateResource,
   filesResource,
   changeResource,
 ];

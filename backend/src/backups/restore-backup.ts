@@ -5,6 +5,7 @@ import { createGunzip } from 'node:zlib';
 
 import { sql } from 'drizzle-orm';
 
+import { startNewEpoch } from '../care/home';
 import { OperatorError } from '../core/operator-error';
 import type { Database } from '../database/database';
 import { migrate, refuseNewerVersion } from '../database/migrate';
@@ -75,6 +76,7 @@ export async function restoreBackup(database: Database, file: string): Promise<n
     }
     for (const statement of resume) await transaction.execute(sql.raw(statement));
     await migrate(transaction);
+    await startNewEpoch(transaction);
     return count;
   });
 }

@@ -1,5 +1,5 @@
 import type { Home } from '@petcare/domain/care/records';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { homes } from '../accounts/tables';
 import { signInNeeded } from '../auth/tokens';
@@ -17,6 +17,11 @@ export async function readHome(database: Database, userId: string, lock?: 'lock'
   // The account was deleted after this request was let in.
   if (!home) throw signInNeeded();
   return home;
+}
+
+/** After a restore: makes every phone pull afresh, and send again what the database has lost. */
+export async function startNewEpoch(database: Database): Promise<void> {
+  await database.update(homes).set({ syncEpoch: sql`gen_random_uuid()` });
 }
 
 export const homeRecord = ({ name, nameStamp }: HomeRow): Home => ({

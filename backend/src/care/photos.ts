@@ -24,6 +24,7 @@ async function shrunk(upload: Buffer): Promise<Buffer> {
   const unreadable = (): never => {
     throw new Refusal('BAD_REQUEST', 'This is not a readable JPEG, PNG or WebP picture.');
   };
+  if (upload.length === 0) unreadable();
   const image = sharp(upload, { limitInputPixels: false, autoOrient: true });
   const { width, height } = await image.metadata().catch(unreadable);
   if (width * height > MAX_PIXELS) throw new Refusal('TOO_LARGE', 'A photo can be at most 16 megapixels.');

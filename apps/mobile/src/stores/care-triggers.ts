@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { i18n } from '@/i18n/i18n';
+import { onLanguageChange } from '@/i18n/i18n';
 import { onReconnect, onReturnToApp } from '@/services/app-events';
 import { coalesced } from '@/services/care/coalesced';
 import { userPrefix } from '@/services/care/key-value-storage';
@@ -28,11 +28,6 @@ function followOtherTabs(userId: string): () => void {
 function onSlowTimer(listener: () => void): () => void {
   const timer = setInterval(() => AppState.currentState !== 'background' && listener(), SLOW_TIMER_MS);
   return () => clearInterval(timer);
-}
-
-function onLanguageChange(listener: () => void): () => void {
-  i18n.on('languageChanged', listener);
-  return () => i18n.off('languageChanged', listener);
 }
 
 /** Opens a user's store and keeps it synced and its reminders current. Gives the way to stop. */

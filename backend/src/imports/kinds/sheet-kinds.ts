@@ -5,10 +5,12 @@ import { giftSheet } from './gifts';
 import { holidaySheet } from './holidays';
 import { messageSheet } from './messages';
 import { providerSheet } from './providers';
+import { templateSheet } from './templates';
 
 export const SHEET_KINDS: Record<ImportKind, SheetKind> = {
   providers: providerSheet,
   gifts: giftSheet,
   messages: messageSheet,
+  templates: templateSheet,
   holidays: holidaySheet,
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const IMPORT_KINDS = ['providers', 'gifts', 'messages', 'holidays'] as const;
+export const IMPORT_KINDS = ['providers', 'gifts', 'messages', 'templates', 'holidays'] as const;
 
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 

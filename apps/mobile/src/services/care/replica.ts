@@ -3,6 +3,7 @@ import { type CareRecord, keyOf, recordSchema } from '@petcare/domain/care/recor
 import { clampStamps, isSameVersion, merge, newestStamp, type WriteTime } from '@petcare/domain/care/stamps';
 import { BUILT_IN_STEPS, type TemplateStep } from '@petcare/domain/care/templates';
 
+import { createTurns } from '../in-turn';
 import { type KeyValueStorage, readAll } from './key-value-storage';
 import {
   type Entry,
@@ -44,7 +45,7 @@ export class Replica {
   private readonly records = new Map<string, CareRecord>();
   private readonly unsentKeys = new Set<string>();
   private cachedHousehold?: Household;
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = createTurns();
 
   private constructor(
     private readonly storage: KeyValueStorage,
@@ -168,7 +169,7 @@ export class Replica {
 
   /** Resolves once every change asked for so far has been stored or has failed. */
   async idle(): Promise<void> {
-    await this.lastTask;
+    await this.takeTurn(async () => {});
   }
 
   private time(): WriteTime {
@@ -177,14 +178,12 @@ export class Replica {
   }
 
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastTask.then(async () => {
+    return this.takeTurn(async () => {
       const [format] = await this.storage.multiGet([FORMAT_KEY]);
       // Writing on would leave a cursor that claims records which are gone.
       if (format?.[1] !== this.format) throw new Error('The store was erased or replaced.');
       return task();
     });
-    this.lastTask = result.catch(() => {});
-    return result;
   }
 
   private async update(updates: Update[]): Promise<void> {

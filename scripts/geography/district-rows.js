@@ -4,6 +4,7 @@ const SPELLINGS = {
   1012: 'Yan Nawa',
   1015: 'Thon Buri',
   1021: 'Bang Khun Thian',
+  1030: 'Chatuchak',
   1031: 'Bang Kho Laem',
   1039: 'Watthana',
   1049: 'Thung Khru',

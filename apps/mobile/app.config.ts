@@ -56,7 +56,7 @@ function withoutRemotePush(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default function appConfig({ config }: ConfigContext): ExpoConfig {
+export default function configurePhones({ config }: ConfigContext): ExpoConfig {
   const extra = { apiUrl: process.env.EXPO_PUBLIC_API_URL };
   return withoutRemotePush(withLargerLocalStore({ ...(config as ExpoConfig), plugins: PLUGINS, extra }));
 }

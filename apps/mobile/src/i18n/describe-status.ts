@@ -70,7 +70,7 @@ export function describeStatus(
     return { text: t('places.status.unknown'), tone: 'neutral', icon: 'help', holiday };
   if (state === 'closed') {
     const opens = changesAt && t('places.status.opens', { when: describeMoment(language, changesAt, now) });
-    return { text: dotted(t('places.status.closed'), opens || ''), tone: 'error', icon: 'remove', holiday };
+    return { text: dotted(t('places.status.closed'), opens || ''), tone: 'error', icon: 'close', holiday };
   }
   const closes = changesAt && describeClosing(language, changesAt, clock);
 

@@ -34,13 +34,15 @@ export function describeDistance(t: TFunction, metres: number): string {
   return t('places.kilometres', { distance: Number(kilometres.toFixed(kilometres < 10 ? 1 : 0)) });
 }
 
-/** "Bang Na, Bangkok", or "near …" when the district was worked out from the position. */
-export function describeLocality(t: TFunction, language: Language, pin: Pin): string {
+/** "Bang Na, Bangkok", or "near …" when the district is a guess. A nearby place needs no province. */
+export function describeLocality(t: TFunction, language: Language, pin: Pin, isNearby = false): string {
   const { district, province } = localAreaNames(
     { ...pin, district: pin.district ?? '', province: pin.province ?? '' },
     language,
   );
-  const area = [district, province].filter(Boolean).join(language === 'th' ? ' ' : ', ');
+  const area = [district, !(isNearby && district) && province]
+    .filter(Boolean)
+    .join(language === 'th' ? ' ' : ', ');
   return area && pin.districtGuessed ? t('places.near', { area }) : area;
 }
 

@@ -22,7 +22,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePlace } from '@/hooks/use-place';
 import { useHolidays } from '@/hooks/use-places';
 import { useLanguage } from '@/i18n/i18n';
-import { placeName } from '@/i18n/place-words';
+import { leadCategory, placeName } from '@/i18n/place-words';
 import { sharePage } from '@/services/hand-offs';
 import { showToast } from '@/stores/toast-store';
 
@@ -65,7 +65,7 @@ export default function ProviderScreen(): ReactElement {
     <Page
       header={
         <BackHeader
-          title={name}
+          title={t(`places.categories.${leadCategory(pin)}`)}
           trailing={<IconButton icon="share" label={t('places.share')} onPress={share} />}
         />
       }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/controls/icon';
 import { IconButton } from '@/components/controls/icon-button';
 import { Tappable } from '@/components/controls/tappable';
 import { openPlace } from '@/components/places/open-place';
@@ -16,9 +17,12 @@ export function PlaceCard({ onClose, ...facts }: PlaceFactsProps & { onClose: ()
   const palette = usePalette();
   return (
     <View testID="place-card" aria-live="polite" style={[styles.card, { borderColor: palette.border }]}>
-      <View style={styles.row}>
+      <View>
         <Tappable onPress={() => openPlace(facts.pin.id)} style={styles.facts}>
           <PlaceFacts {...facts} />
+          <View style={styles.chevron}>
+            <Icon name="chevronRight" size={24} color="textSecondary" />
+          </View>
         </Tappable>
         <IconButton
           icon="close"
@@ -40,7 +44,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  facts: { flex: 1 },
-  close: { marginTop: -SPACE.md, marginRight: -SPACE.md },
+  facts: { paddingRight: SPACE.xxl },
+  chevron: { position: 'absolute', right: 0, bottom: 0 },
+  close: { position: 'absolute', top: -SPACE.md, right: -SPACE.md },
 });

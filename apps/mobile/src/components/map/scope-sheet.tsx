@@ -116,13 +116,20 @@ export function ScopeSheet({ search: { link, clock, countrywide }, onChange, onC
       onClose={onClose}
       footer={<Button label={t('map.scope.apply')} onPress={apply} />}
     >
-      <ChoiceRow
-        label={t('map.scope.distance')}
-        hint={countrywide ? t('map.scope.ignored') : undefined}
-        options={RADII_KM.map((value) => ({ value, label: t('places.kilometres', { distance: value }) }))}
-        value={radiusKm}
-        onChange={setRadiusKm}
-      />
+      <Field label={t('map.scope.distance')} hint={countrywide ? t('map.scope.ignored') : undefined}>
+        <View role="radiogroup" aria-label={t('map.scope.distance')} style={[styles.row, styles.grid]}>
+          {RADII_KM.map((distance) => (
+            <Chip
+              key={distance}
+              role="radio"
+              label={t('places.kilometres', { distance })}
+              selected={distance === radiusKm}
+              onPress={() => setRadiusKm(distance)}
+              style={[styles.choice, styles.wide]}
+            />
+          ))}
+        </View>
+      </Field>
       <ChoiceRow
         label={t('map.scope.time')}
         options={[
@@ -140,5 +147,11 @@ export function ScopeSheet({ search: { link, clock, countrywide }, onChange, onC
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm },
   grid: { flexWrap: 'wrap' },
-  choice: { minWidth: MIN_TOUCH, gap: 0, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.control },
+  wide: { flexGrow: 1 },
+  choice: {
+    minWidth: MIN_TOUCH + SPACE.xs,
+    gap: 0,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
 });

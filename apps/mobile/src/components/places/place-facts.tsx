@@ -12,6 +12,8 @@ import { describeStatus, type StatusClock } from '@/i18n/describe-status';
 import { useLanguage } from '@/i18n/i18n';
 import { describeDistance, describeLocality, dotted, leadCategory, placeName } from '@/i18n/place-words';
 
+const NEARBY_M = 30_000;
+
 export interface PlaceFactsProps {
   pin: NearbyPin;
   clock: StatusClock;
@@ -34,7 +36,7 @@ export function PlaceFacts({ pin, clock, asked }: PlaceFactsProps): ReactElement
           <Text variant="label" color="brand">
             {describeDistance(t, pin.distanceM)}
           </Text>
-          {` · ${dotted(t(`places.categories.${category}`), describeLocality(t, language, pin))}`}
+          {` · ${dotted(t(`places.categories.${category}`), describeLocality(t, language, pin, pin.distanceM < NEARBY_M))}`}
         </Text>
         <View style={styles.badges}>
           <Badge label={text} tone={tone} icon={icon} />

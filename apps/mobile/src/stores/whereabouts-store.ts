@@ -47,6 +47,8 @@ async function recallLastPosition(): Promise<void> {
 }
 
 async function findUser(access: LocationAccess, giveUp: () => void): Promise<void> {
+  // Leave that was given for one time only has run out, which is no reason to forget where the user was.
+  if (access === 'not-asked' && useWhereabouts.getState().position) return giveUp();
   if (access !== 'granted') return settle('denied');
   const recent = await recentPosition();
   if (recent) arriveAt(recent);

@@ -63,7 +63,7 @@ export function MapOverlay({ search, pannedTo, onSearchHere, onRecentre }: Props
       <View style={styles.top}>
         <ConnectionNotice renewal={results} shown={results.pins} />
         {results.pins.some((pin) => pin.sample) && (
-          <View style={styles.centred}>
+          <View style={[styles.centred, styles.label]}>
             <Badge tone="warning" icon="info" label={t('map.samples')} />
           </View>
         )}
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, paddingHorizontal: SPACE.md, overflow: 'hidden', pointerEvents: 'box-none' },
   top: { gap: SPACE.sm, pointerEvents: 'box-none' },
   centred: { alignSelf: 'center', maxWidth: '100%' },
+  label: { pointerEvents: 'none' },
   raised: { boxShadow: SHADOW.raised },
   // Clears the map's own credit.
   corner: { position: 'absolute', right: SPACE.md, bottom: SPACE.xxl },

@@ -37,7 +37,7 @@ export const map = defineTopic({
     clearFilters: 'Clear filters',
     nothingSaved: 'No saved places match',
     nothingSavedHint: 'Connect to the internet to search everywhere.',
-    samples: 'Sample places, not real',
+    samples: 'Sample places',
     noMap: {
       'no-token': 'This app was built without a map, so places are shown as a list.',
       'no-webgl': "This browser can't draw the map, so places are shown as a list.",
@@ -114,7 +114,7 @@ export const map = defineTopic({
     clearFilters: 'ล้างตัวกรอง',
     nothingSaved: 'ไม่พบในสถานที่ที่บันทึกไว้',
     nothingSavedHint: 'เชื่อมต่ออินเทอร์เน็ตเพื่อค้นหาทั่วประเทศ',
-    samples: 'สถานที่ตัวอย่าง ไม่มีอยู่จริง',
+    samples: 'ข้อมูลตัวอย่าง',
     noMap: {
       'no-token': 'แอปรุ่นนี้ไม่มีแผนที่ จึงแสดงสถานที่เป็นรายการ',
       'no-webgl': 'เบราว์เซอร์นี้แสดงแผนที่ไม่ได้ จึงแสดงสถานที่เป็นรายการ',

@@ -28,6 +28,7 @@ jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
+jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../hours/bangkok-clock';
 import { inLanguage, type Language } from '../language';
 import type { CareItem } from './records';
 
@@ -27,8 +28,12 @@ export function inDueOrder(items: CareItem[]): CareItem[] {
 }
 
 /** The next open items across all pets, overdue ones first. */
-export const dueSoon = (items: CareItem[]): CareItem[] =>
-  inDueOrder(items.filter(isOpen)).slice(0, DUE_SOON_COUNT);
+export function dueSoon(items: CareItem[]): CareItem[] {
+  const open = items.filter(isOpen);
+  const lastDueAt = Float64Array.from(open, (item) => item.dueAt).sort()[DUE_SOON_COUNT - 1] ?? Infinity;
+  // Only a vaccine later on the same day can still get in, so the rest need no sorting.
+  return inDueOrder(open.filter((item) => item.dueAt < lastDueAt + 2 * DAY_MS)).slice(0, DUE_SOON_COUNT);
+}
 
 export interface Timeline {
   overdue: CareItem[];

@@ -10,11 +10,10 @@ import { pastedPosition } from './pasted-position';
 
 const positionSchema = providerFactsSchema.pick({ lat: true, lng: true });
 
-export function PositionSection(): ReactElement {
-  const { setValue } = useFormContext<ProviderFacts>();
-  const [lat, lng, guessed] = useWatch<ProviderFacts, ['lat', 'lng', 'districtGuessed']>({
-    name: ['lat', 'lng', 'districtGuessed'],
-  });
+/** The map and the two boxes of any form with `lat` and `lng`. */
+export function PositionInputs(): ReactElement {
+  const { setValue } = useFormContext<Position>();
+  const [lat, lng] = useWatch<Position, ['lat', 'lng']>({ name: ['lat', 'lng'] });
   const position = positionSchema.safeParse({ lat, lng }).data;
 
   function place(to: Position): void {
@@ -30,15 +29,24 @@ export function PositionSection(): ReactElement {
   }
 
   return (
-    <Section
-      title="Position"
-      note="Click the map or drag the pin. For an exact spot, paste coordinates or a Google Maps link into either box."
-    >
+    <>
       <PinMap position={position} onPlace={place} />
       <FieldRow>
         <NumberInput source="lat" label="Latitude" onPaste={takePaste} />
         <NumberInput source="lng" label="Longitude" onPaste={takePaste} />
       </FieldRow>
+    </>
+  );
+}
+
+export function PositionSection(): ReactElement {
+  const guessed = useWatch<ProviderFacts, 'districtGuessed'>({ name: 'districtGuessed' });
+  return (
+    <Section
+      title="Position"
+      note="Click the map or drag the pin. For an exact spot, paste coordinates or a Google Maps link into either box."
+    >
+      <PositionInputs />
       <TextInput source="address" multiline />
       <FieldRow>
         <TextInput

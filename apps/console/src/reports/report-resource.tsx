@@ -1,9 +1,10 @@
 import FlagIcon from '@mui/icons-material/Flag';
 import { DataTable, ReferenceField, type ResourceProps, SelectInput } from 'react-admin';
 
+import { EmptyNote } from '../design/empty-note';
 import { instantText } from '../hours/bangkok-dates';
 import { choicesOf } from '../providers/provider-words';
-import { RecordList, RecordTable } from '../records/record-list';
+import { RecordList } from '../records/record-list';
 import { ReportReview } from './report-review';
 import { KIND_NAMES, type ReportRecord, reportedValue, STATUS_NAMES } from './report-words';
 
@@ -23,7 +24,15 @@ export const reportResource: ResourceProps = {
       filters={[statusFilter]}
       filterDefaultValues={{ status: 'pending' }}
     >
-      <RecordTable whenEmpty="Owners' reports of wrong or missing places arrive here.">
+      <DataTable
+        bulkActionButtons={false}
+        empty={
+          <EmptyNote
+            title="No reports here"
+            message="Owners' reports of wrong or missing places arrive here."
+          />
+        }
+      >
         <Column source="reportedAt" label="Reported" render={({ reportedAt }) => instantText(reportedAt)} />
         <Column label="Kind" render={({ details }) => KIND_NAMES[details.kind]} />
         <Column label="Place">
@@ -35,7 +44,7 @@ export const reportResource: ResourceProps = {
           sx={{ overflowWrap: 'anywhere' }}
         />
         <Column label="Status" render={({ status }) => STATUS_NAMES[status]} />
-      </RecordTable>
+      </DataTable>
     </RecordList>
   ),
   edit: ReportReview,

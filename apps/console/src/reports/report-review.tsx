@@ -7,7 +7,6 @@ import {
   CheckboxGroupInput,
   Form,
   Link,
-  NumberInput,
   TextInput,
   Title,
   useGetOne,
@@ -20,6 +19,7 @@ import { callAdmin } from '../api/call-api';
 import { LoadFailure } from '../design/empty-note';
 import { FieldRow, Section } from '../design/section';
 import { instantText } from '../hours/bangkok-dates';
+import { PositionInputs } from '../providers/position-section';
 import { CATEGORY_NAMES, choicesOf, phoneText, providerName } from '../providers/provider-words';
 import { schemaResolver } from '../records/schema-resolver';
 import { HoursComparison } from './hours-comparison';
@@ -51,10 +51,7 @@ function ReportInputs({ kind, place }: { kind: ReportDetails['kind']; place?: Pr
         helperText="Search the places for it first: it may be on file under another spelling."
       />
       <CheckboxGroupInput source="categories" choices={choicesOf(CATEGORY_NAMES)} />
-      <FieldRow>
-        <NumberInput source="lat" label="Latitude" />
-        <NumberInput source="lng" label="Longitude" />
-      </FieldRow>
+      <PositionInputs />
       <FieldRow>
         <TextInput source="address" />
         <TextInput source="phone" />

@@ -68,6 +68,7 @@ export const ICON_SYMBOLS = {
   calendar: ['calendar', 'calendar_month'],
   check: ['checkmark', 'check'],
   done: ['checkmark.circle.fill', 'check_circle'],
+  unchosen: ['circle', 'radio_button_unchecked'],
   ticked: ['checkmark.square.fill', 'check_box'],
   unticked: ['square', 'check_box_outline_blank'],
   help: ['questionmark.circle.fill', 'help'],

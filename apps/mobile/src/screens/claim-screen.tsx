@@ -20,6 +20,7 @@ import { usePalette } from '@/design/use-palette';
 import { useClaims } from '@/hooks/use-claims';
 import { useOnline } from '@/hooks/use-online';
 import { useLanguage } from '@/i18n/i18n';
+import { dotted } from '@/i18n/place-words';
 import { refreshClaims } from '@/stores/claim-store';
 
 function Code({ code }: { code: string }): ReactElement {
@@ -33,8 +34,6 @@ function Code({ code }: { code: string }): ReactElement {
         color="brand"
         centered
         selectable
-        adjustsFontSizeToFit
-        numberOfLines={1}
       >
         {code}
       </Text>
@@ -77,8 +76,7 @@ function Voucher({ claim }: { claim: Claim }): ReactElement {
           </>
         )}
         <Text variant="secondary" centered>
-          {claimWords(t, language, claim)}
-          {claim.confirmedByHand && ` · ${t('gifts.byHand')}`}
+          {dotted(claimWords(t, language, claim), claim.confirmedByHand && t('gifts.byHand'))}
         </Text>
       </Card>
       <Button

@@ -12,6 +12,7 @@ import { Text } from '@/components/controls/text';
 import type { Tone } from '@/design/colors';
 import { SPACE } from '@/design/metrics';
 import { useLanguage } from '@/i18n/i18n';
+import { dotted } from '@/i18n/place-words';
 
 import { claimWords, giftTitle } from './gift-words';
 
@@ -29,8 +30,7 @@ export function ClaimCard({ claim }: { claim: Claim }): ReactElement {
         <View style={styles.words}>
           <Text variant="subheading">{title}</Text>
           <Text variant="secondary">
-            {claimWords(t, language, claim)}
-            {claim.gift.sample && ` · ${t('gifts.sample')}`}
+            {dotted(claimWords(t, language, claim), claim.gift.sample && t('places.sample'))}
           </Text>
           <Badge tone={tone} label={t(`gifts.status.${claim.status}`)} />
         </View>

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/button';
 import { SectionTitle } from '@/components/controls/headers';
 import { Text } from '@/components/controls/text';
 import { ConnectionNotice } from '@/components/places/connection-notice';
@@ -31,9 +30,13 @@ export function GiftPlaces({ gift }: { gift: Gift }): ReactElement {
   const results = usePlaces({ lat, lng, radiusKm: 'any', at: now, giftId: gift.id }, now);
   const shown = results.pins.slice(0, ROWS_SHOWN);
   const total = gift.providerIds.length;
+  const showOnMap = (): void => router.dismissTo({ pathname: '/', params: { giftId: gift.id } });
   return (
     <View style={styles.section}>
-      <SectionTitle title={t('gifts.places')} />
+      <SectionTitle
+        title={t('gifts.places')}
+        action={total > 0 ? { label: t('gifts.showOnMap'), onPress: showOnMap } : undefined}
+      />
       <ConnectionNotice renewal={results} shown={shown} />
       <Text variant="secondary">{total > 0 ? describeOrigin(t, language, origin) : t('gifts.noPlaces')}</Text>
       {shown.map((pin) => (
@@ -41,14 +44,6 @@ export function GiftPlaces({ gift }: { gift: Gift }): ReactElement {
       ))}
       {total > ROWS_SHOWN && (
         <Text variant="secondary">{t('gifts.morePlaces', { total: total - shown.length })}</Text>
-      )}
-      {total > 0 && (
-        <Button
-          look="tinted"
-          icon="map"
-          label={t('gifts.showOnMap')}
-          onPress={() => router.dismissTo({ pathname: '/', params: { giftId: gift.id } })}
-        />
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import { Icon, IconDisc } from '@/components/controls/icon';
 import { Text } from '@/components/controls/text';
 import { SPACE } from '@/design/metrics';
 import { useLanguage } from '@/i18n/i18n';
+import { dotted } from '@/i18n/place-words';
 import { withSignIn } from '@/navigation/with-sign-in';
 
 import { endDate, giftTitle, speciesWords } from './gift-words';
@@ -17,17 +18,17 @@ import { endDate, giftTitle, speciesWords } from './gift-words';
 export function GiftRow({ gift, claimed }: { gift: Gift; claimed: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const facts = [
+  const facts = dotted(
     t('gifts.until', { date: endDate(language, gift) }),
     speciesWords(t, gift),
-    gift.sample && t('gifts.sample'),
-  ];
+    gift.sample && t('places.sample'),
+  );
   return (
     <Card onPress={() => withSignIn(() => router.push(`/gifts/${gift.id}`))} style={styles.row}>
       <IconDisc name="gift" />
       <View style={styles.words}>
         <Text variant="subheading">{giftTitle(language, gift)}</Text>
-        <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary">{facts}</Text>
         {claimed && <Badge tone="brand" label={t('gifts.status.claimed')} />}
       </View>
       <Icon name="chevronRight" color="textSecondary" />

@@ -5,7 +5,7 @@ import { isCloseEnoughToRedeem } from '@petcare/domain/gifts/gift-rules';
 import { MAX_SEARCH_LENGTH } from '@petcare/domain/text/search-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSend } from '@/components/account/use-send';
 import { Button } from '@/components/controls/button';
@@ -17,6 +17,7 @@ import { Sheet } from '@/components/controls/sheet';
 import { LoadingPanel } from '@/components/controls/state-panel';
 import { Text } from '@/components/controls/text';
 import { useConfirm } from '@/components/controls/use-confirm';
+import { SPACE } from '@/design/metrics';
 import { useLoader } from '@/hooks/use-loader';
 import { useNow } from '@/hooks/use-now';
 import { useOrigin } from '@/hooks/use-origin';
@@ -28,7 +29,7 @@ import { isRefusal } from '@/services/http-client';
 import { tightPosition } from '@/services/location';
 import { redeemClaim } from '@/stores/claim-store';
 
-const ROWS_SHOWN = 8;
+const ROWS_SHOWN = 6;
 
 interface ChoiceProps {
   giftId: string;
@@ -62,7 +63,7 @@ function PlaceChoice({ giftId, position, chosen, onChoose }: ChoiceProps): React
       {!!failure && <RetryNotice failure={failure} onRetry={retry} />}
       {pins.length === 0 && phase === 'loading' && <LoadingPanel />}
       {pins.length === 0 && phase === 'fresh' && <Text>{t(q ? 'places.noMatch' : 'gifts.noPlaces')}</Text>}
-      <View role="radiogroup" aria-label={t('gifts.places')}>
+      <View role="radiogroup" aria-label={t('gifts.places')} style={styles.places}>
         {pins.slice(0, ROWS_SHOWN).map((pin) => (
           <ListRow
             key={pin.id}
@@ -73,7 +74,7 @@ function PlaceChoice({ giftId, position, chosen, onChoose }: ChoiceProps): React
               position && describeDistance(t, pin.distanceM),
               describeLocality(t, language, pin),
             )}
-            trailing={<Icon name={pin.id === chosen?.id ? 'done' : 'unticked'} size={24} />}
+            trailing={<Icon name={pin.id === chosen?.id ? 'done' : 'unchosen'} size={24} />}
             onPress={() => onChoose(pin)}
           />
         ))}
@@ -143,3 +144,5 @@ export function RedeemSheet({ claim, onClose }: { claim: Claim; onClose: () => v
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ places: { gap: SPACE.md } });

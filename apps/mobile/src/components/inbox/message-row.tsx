@@ -22,7 +22,7 @@ export function MessageRow({ message }: { message: Headline }): ReactElement {
   const facts = [
     t(`inbox.kinds.${kind}`),
     formatDate(language, message.publishedAt),
-    sample && t('inbox.sample'),
+    sample && t('places.sample'),
   ].filter(Boolean);
   return (
     <Card

@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { signOut } from '@/stores/account-actions';
+import { care } from '@/stores/care-store';
 import { answer, calls, neverAnswers, refusal } from '@/testing/fake-api';
 import { aPlace, serveDirectory } from '@/testing/fake-directory';
 import { standAt } from '@/testing/fake-location';
@@ -80,6 +81,34 @@ it('sends one key until a claim is answered, and a new one for the next claim', 
   expect(retry).toBe(first);
   expect(next).not.toBe(first);
   expect(screen.getByText('Out of stock')).toBeOnTheScreen();
+});
+
+it('sends a pet that is still in the sync queue, then claims for it', async () => {
+  answer(`GET /v1/gifts/${gift.id}`, { ...gift, species: ['cat'] });
+  await renderApp(`/gifts/${gift.id}`, { user: OWNER });
+  const cat = {
+    name: 'Mali',
+    species: 'cat',
+    breed: '',
+    sex: 'f',
+    birthDate: '2025-01-01',
+    birthEstimated: false,
+    photoId: null,
+    weightKg: null,
+    notes: '',
+  } as const;
+  await act(() => care.savePet(cat));
+  await passTime();
+
+  const storedIds: string[] = [];
+  answer('GET /v1/care/changes', { records: [], epoch: gift.id, cursor: 0, more: false, now: Date.now() });
+  answer('POST /v1/care/changes', ({ body }) => ({
+    results: body.records.map((stored: { id: string }) => (storedIds.push(stored.id), { stored })),
+  }));
+  answer(CLAIM, ({ body }) => (storedIds.includes(body.petId) ? claim : refusal('UNKNOWN_PET')()));
+  await press('Claim');
+  expect(sent(CLAIM)).toHaveLength(2);
+  expect(screen.getByText('Added to My gifts')).toBeOnTheScreen();
 });
 
 it('says that claiming needs a connection', async () => {

@@ -14,8 +14,10 @@ interface OnePlace extends Renewal {
 
 /** One place, at once if it is saved, and whole once the server has answered. */
 export function usePlace(asked: string | undefined, now: number): OnePlace {
-  const id = providerSchema.shape.id.safeParse(asked?.toLowerCase()).data;
-  const place = useSavedPlaces(({ saved }) => saved.places.find(({ pin }) => pin.id === id));
+  const id = asked && providerSchema.shape.id.safeParse(asked.toLowerCase()).data;
+  const place = useSavedPlaces(({ saved }) =>
+    id ? saved.places.find(({ pin }) => pin.id === id) : undefined,
+  );
   const renewal = useRenewal(id ?? '', async (signal) => id && loadWholePlace(id, signal), { now });
   return { ...renewal, place, gone: !id || isRefusal(renewal.failure, 'NOT_FOUND') };
 }

@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CareBackground } from '@/components/care/care-background';
 import { ToastHost } from '@/components/controls/toast-host';
 import { usePalette, useScheme } from '@/design/use-palette';
 
+import { GestureRoot } from './gesture-root';
 import { BACKGROUND_TASKS, prepareFirstScreen } from './launch';
 
 void SplashScreen.preventAutoHideAsync();
@@ -27,7 +27,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <ThemeProvider
         value={{
           ...base,
@@ -42,6 +42,6 @@ export default function RootLayout(): ReactElement | null {
         <ToastHost />
         <CareBackground />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -22,7 +22,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePlace } from '@/hooks/use-place';
 import { useHolidays } from '@/hooks/use-places';
 import { useLanguage } from '@/i18n/i18n';
-import { leadCategory, placeName } from '@/i18n/place-words';
+import { placeName } from '@/i18n/place-words';
 import { sharePage } from '@/services/hand-offs';
 import { showToast } from '@/stores/toast-store';
 
@@ -65,7 +65,7 @@ export default function ProviderScreen(): ReactElement {
     <Page
       header={
         <BackHeader
-          title={t(`places.categories.${leadCategory(pin)}`)}
+          title={t('places.detail.title')}
           trailing={<IconButton icon="share" label={t('places.share')} onPress={share} />}
         />
       }

@@ -27,12 +27,15 @@ export function HospitalGroup({ title, pins, clock }: Props): ReactElement | nul
   const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (pins.length === 0) return null;
+  // Open data often lacks phones, and one that can be called must not hide behind "Show more".
+  const callable = pins.find(({ phone }) => phone);
+  const listed = pins.filter((pin, index) => index < shown || pin === callable);
   return (
     <View style={styles.group}>
       <Text role="heading" aria-level={2} variant="subheading">
         {title}
       </Text>
-      {pins.slice(0, shown).map((pin) => (
+      {listed.map((pin) => (
         <Card key={pin.id} testID="hospital-card">
           <Tappable onPress={() => openPlace(pin.id)}>
             <PlaceFacts pin={pin} clock={clock} asked={['emergency']} />
@@ -41,7 +44,7 @@ export function HospitalGroup({ title, pins, clock }: Props): ReactElement | nul
           <PlaceActions pin={pin} />
         </Card>
       ))}
-      {pins.length > shown && (
+      {pins.length > listed.length && (
         <Button
           look="text"
           label={t('map.emergency.more')}

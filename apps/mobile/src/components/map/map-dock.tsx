@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { Chip } from '@/components/controls/chip';
+import { ConnectionNotice } from '@/components/places/connection-notice';
 import { RADIUS, SHADOW, SPACE } from '@/design/metrics';
 import { usePalette } from '@/design/use-palette';
 import type { ChangeMapLink } from '@/hooks/use-map-link';
@@ -24,7 +25,7 @@ interface Props {
 
 /** The panel under the thumb. Its three actions never move, whatever shows above them. */
 export function MapDock({ search, hasMap, onChange, onHeight, children }: Props): ReactElement {
-  const { link, clock } = search;
+  const { link, clock, results } = search;
   const { t } = useTranslation();
   const language = useLanguage();
   const palette = usePalette();
@@ -35,6 +36,7 @@ export function MapDock({ search, hasMap, onChange, onHeight, children }: Props)
     >
       {!!children && (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ConnectionNotice renewal={results} shown={results.pins} style={styles.notice} />
           {children}
         </ScrollView>
       )}
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.raised,
   },
   content: { paddingHorizontal: SPACE.lg },
+  notice: { marginTop: SPACE.md, marginHorizontal: -SPACE.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

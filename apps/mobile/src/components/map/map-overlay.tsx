@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/controls/badge';
 import { Chip } from '@/components/controls/chip';
 import { IconButton } from '@/components/controls/icon-button';
-import { ConnectionNotice } from '@/components/places/connection-notice';
+
 import { SHADOW, SPACE } from '@/design/metrics';
 import type { MapSearch } from '@/hooks/use-map-search';
 import { showToast } from '@/stores/toast-store';
@@ -61,8 +61,7 @@ export function MapOverlay({ search, pannedTo, onSearchHere, onRecentre }: Props
   return (
     <View style={styles.overlay}>
       <View style={styles.top}>
-        <ConnectionNotice renewal={results} shown={results.pins} />
-        {results.pins.some((pin) => pin.sample) && (
+        {!link.place && results.pins.some((pin) => pin.sample) && (
           <View style={[styles.centred, styles.label]}>
             <Badge tone="warning" icon="info" label={t('map.samples')} />
           </View>

@@ -85,7 +85,7 @@ export function SearchSummary({ search, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  count: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACE.md },
+  count: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACE.md },
   scope: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   scopeLabel: { flexShrink: 1 },
   // Closes the room that the button's touch target leaves under the first line.

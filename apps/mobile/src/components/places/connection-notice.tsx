@@ -1,6 +1,7 @@
 import type { Pin } from '@petcare/domain/directory/pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Notice } from '@/components/controls/notice';
 import type { Renewal } from '@/hooks/use-renewal';
@@ -21,9 +22,10 @@ function useSavedDate(shown: readonly Pin[]): string | undefined {
 interface Props {
   renewal: Renewal;
   shown: readonly Pin[];
+  style?: StyleProp<ViewStyle>;
 }
 
-function SavedPlacesNotice({ renewal, shown }: Props): ReactElement {
+function SavedPlacesNotice({ renewal, shown, style }: Props): ReactElement {
   const { t } = useTranslation();
   const date = useSavedDate(shown);
   const hasSaved = useSavedPlaces(({ saved }) => saved.places.length > 0);
@@ -36,6 +38,7 @@ function SavedPlacesNotice({ renewal, shown }: Props): ReactElement {
       title={isOffline ? t('places.offline') : describeFailure(t, renewal.failure)}
       message={renewal.retrying && !isOffline ? t('common.loading') : dated}
       onPress={renewal.retry}
+      style={style}
     />
   );
 }

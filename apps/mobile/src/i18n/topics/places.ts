@@ -64,12 +64,12 @@ export const places = defineTopic({
     share: 'Share this place',
     linkCopied: 'Link copied',
     shareFailed: "Couldn't share this place",
-    search: 'Search places or districts',
+    search: 'Place name or district',
     callToCheck: 'Hours unknown – call to check',
     noMatch: 'No places match',
     noMatchHint: 'Check the spelling, or try part of the name.',
     detail: {
-      title: 'Place',
+      title: 'Place details',
       goneTitle: 'This place is no longer listed',
       goneMessage: 'It may have closed, or the link may be wrong.',
       fromYou: '{{distance}} from you',
@@ -156,7 +156,7 @@ export const places = defineTopic({
     noMatch: 'ไม่พบสถานที่ที่ตรงกัน',
     noMatchHint: 'ลองตรวจตัวสะกด หรือพิมพ์เพียงบางส่วนของชื่อ',
     detail: {
-      title: 'สถานที่',
+      title: 'ข้อมูลสถานที่',
       goneTitle: 'ไม่มีสถานที่นี้ในรายการแล้ว',
       goneMessage: 'อาจเลิกกิจการแล้ว หรือลิงก์ไม่ถูกต้อง',
       fromYou: 'ห่างจากคุณ {{distance}}',

@@ -121,6 +121,17 @@ test('two taps dial the nearest open hospital, and a 24-hour shop is not offered
   expect(screen.queryByRole('button', { name: 'Call Quiet Clinic' })).toBeNull();
 });
 
+test('the nearest hospital with a phone is shown even behind several without', async () => {
+  serveDirectory([
+    ...[1, 2, 3, 4].map((step) => aPlace(`Vet ${step}`, { open: '24/7', lat: 13.76 + step / 1000 })),
+    night,
+  ]);
+  await open('/emergency');
+  expect(listed()).toEqual(['Vet 1', 'Vet 2', 'Vet 3', 'Night Hospital']);
+  await press('button', /^Show more/);
+  expect(listed()).toHaveLength(5);
+});
+
 test('with location off, the emergency list is measured from a chosen district', async () => {
   await open('/emergency');
   await press('button', /choose your district/);

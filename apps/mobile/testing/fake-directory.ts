@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { UNKNOWN_FACTS } from '@petcare/domain/admin/provider-input';
 import { toPin } from '@petcare/domain/directory/pin';
 import type { Provider } from '@petcare/domain/directory/provider';
 import { queryParametersSchema } from '@petcare/domain/directory/query';
@@ -17,23 +18,11 @@ export function aPlace(
 ): Provider {
   return {
     id: randomUUID(),
-    nameTh: '',
+    ...UNKNOWN_FACTS,
     nameEn,
     categories: ['hospital'],
     ...BANGKOK,
-    address: '',
-    district: '',
-    province: '',
-    districtGuessed: false,
-    phone: null,
-    hours: [],
-    is24h: false,
-    closedOnHolidays: false,
-    specialHours: [],
-    hoursText: '',
-    checkedOn: null,
-    source: '',
-    active: true,
+
     sample: false,
     ...(open && readHours(open)),
     ...facts,

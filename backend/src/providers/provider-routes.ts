@@ -14,6 +14,7 @@ import type { ServerContext } from '../core/feature';
 import { Refusal } from '../core/refusal';
 import { providersAccepting } from '../gifts/provider-links';
 import type { LiveDirectory } from './live-directory';
+import { copyForReply } from './reply-buffers';
 import { providers } from './tables';
 
 type Context = ServerContext & { directory: LiveDirectory };
@@ -38,8 +39,9 @@ export const providerRoutes: FastifyPluginAsyncZod<Context> = async (
     async ({ query }, reply) => {
       const accepting = query.giftId ? await providersAccepting(database, query.giftId) : undefined;
       const found = findPlaces(directory.places, { ...query, at: query.at ?? now() }, accepting);
+      const body = copyForReply(directory.places.toJson(found), reply.raw);
       // Fastify sends a buffer as it is, so the schema above only describes it.
-      return reply.type('application/json; charset=utf-8').send(directory.places.toJson(found) as never);
+      return reply.type('application/json; charset=utf-8').send(body as never);
     },
   );
 

@@ -22,6 +22,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { constant, textArray } from '../database/constraints';
+import { newProviderId } from './provider-id';
 
 const { south, north, west, east } = THAILAND_BOUNDS;
 const limits = PROVIDER_TEXT_LIMITS;
@@ -30,7 +31,7 @@ const limits = PROVIDER_TEXT_LIMITS;
 export const providers = pgTable(
   'providers',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().defaultRandom().$defaultFn(newProviderId),
     /** The key by which sheets name this place. */
     ref: text()
       .notNull()

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { metresBetween } from '@petcare/domain/geo/position';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/database';
 import { removeSamples } from '../../providers/samples/load-samples';
+import { newProviderId } from '../../providers/provider-id';
 import { providers } from '../../providers/tables';
 import { quoted } from '../bad-input';
 import type { ImportRun, Located } from '../import-run';
@@ -43,7 +42,7 @@ function targetChooser(
     if (origin !== 'sheet' && !facts.active) return void run.skip('closed', label);
 
     const claims = origin === 'sheet' && value.ref !== undefined;
-    const spot = spotOf(randomUUID(), facts);
+    const spot = spotOf(newProviderId(), facts);
     const alike = finder.alike(spot, claims ? claimed : undefined);
     const match = alike.find(({ doubt }) => !doubt);
     const id = (spot.id = match?.other.id ?? spot.id);

@@ -1,15 +1,15 @@
-const GROWTH_BYTES = 1 << 20;
-const MAX_BYTES = 2 ** 31 - 1;
+// The system supplies a page only when it is first written, so unused room costs no memory.
+const INITIAL_BYTES = 128 << 20;
 const LENGTH_BYTES = 4;
-const ALIGNMENT = 16;
+const ALIGNMENT = 8;
 
 const cellSize = (length: number): number => Math.ceil((LENGTH_BYTES + length) / ALIGNMENT) * ALIGNMENT;
 
-/** Holds UTF-8 text outside the garbage-collected heap, in one block that grows without being copied. */
+/** Holds UTF-8 text in one block outside the garbage-collected heap. */
 export class ByteStore {
-  private readonly memory = new ArrayBuffer(0, { maxByteLength: MAX_BYTES });
   private readonly freeCells = new Map<number, number[]>();
-  private bytes = Buffer.from(this.memory, 0, 0);
+  private bytes = Buffer.alloc(INITIAL_BYTES);
+  private lengths = new Int32Array(this.bytes.buffer);
   private used = 0;
   /** Text is put together past the last cell, since copying within one block is the quickest. */
   private draftEnd = 0;
@@ -19,21 +19,27 @@ export class ByteStore {
     const length = Buffer.byteLength(text);
     let address = this.freeCells.get(cellSize(length))?.pop();
     if (address === undefined) {
+      this.reserve(cellSize(length));
       address = this.used;
       this.draftEnd = this.used += cellSize(length);
-      this.reserve(0);
     }
-    this.bytes.write(text, this.bytes.writeInt32LE(length, address));
+    this.lengths[address >> 2] = length;
+    this.bytes.write(text, address + LENGTH_BYTES, length);
     return address;
   }
 
+  read(address: number): string {
+    const start = address + LENGTH_BYTES;
+    return this.bytes.toString('utf8', start, start + this.lengths[address >> 2]!);
+  }
+
   free(address: number): void {
-    const size = cellSize(this.bytes.readInt32LE(address));
+    const size = cellSize(this.lengths[address >> 2]!);
     if (!this.freeCells.get(size)?.push(address)) this.freeCells.set(size, [address]);
   }
 
   appendStored(address: number): void {
-    const length = this.bytes.readInt32LE(address);
+    const length = this.lengths[address >> 2]!;
     this.reserve(length);
     this.bytes.copyWithin(this.draftEnd, address + LENGTH_BYTES, address + LENGTH_BYTES + length);
     this.draftEnd += length;
@@ -41,19 +47,22 @@ export class ByteStore {
 
   appendAscii(text: string): void {
     this.reserve(text.length);
-    for (let at = 0; at < text.length; at++) this.bytes[this.draftEnd++] = text.charCodeAt(at);
+    for (let at = 0; at < text.length; at++) this.bytes[this.draftEnd + at] = text.charCodeAt(at);
+    this.draftEnd += text.length;
   }
 
-  /** Hands over all that was appended since the last call. */
+  /** All that was appended since the last call. The next write overwrites it. */
   takeDraft(): Buffer {
-    const draft = Buffer.from(this.bytes.subarray(this.used, this.draftEnd));
+    const draft = this.bytes.subarray(this.used, this.draftEnd);
     this.draftEnd = this.used;
     return draft;
   }
 
   private reserve(length: number): void {
     if (this.draftEnd + length <= this.bytes.length) return;
-    this.memory.resize(this.draftEnd + length + GROWTH_BYTES);
-    this.bytes = Buffer.from(this.memory, 0, this.memory.byteLength);
+    const larger = Buffer.alloc(2 * this.bytes.length);
+    this.bytes.copy(larger);
+    this.bytes = larger;
+    this.lengths = new Int32Array(larger.buffer);
   }
 }

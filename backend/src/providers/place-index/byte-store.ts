@@ -28,11 +28,6 @@ export class ByteStore {
     return address;
   }
 
-  read(address: number): string {
-    const start = address + LENGTH_BYTES;
-    return this.bytes.toString('utf8', start, start + this.lengths[address >> 2]!);
-  }
-
   free(address: number): void {
     const size = cellSize(this.lengths[address >> 2]!);
     if (!this.freeCells.get(size)?.push(address)) this.freeCells.set(size, [address]);

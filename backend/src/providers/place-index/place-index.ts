@@ -152,7 +152,16 @@ export class PlaceIndex implements PlaceSource<number> {
         if (hits.length >= count && gap > lastGap) return false;
         const place = queue.pop()!;
         if (!hasWords(place)) continue;
-        hits.push({ place, distanceM: metresOfGap(gap) });
+        const distanceM = metresOfGap(gap);
+        let rank = hits.length;
+        while (
+          rank > 0 &&
+          hits[rank - 1]!.distanceM === distanceM &&
+          ids[hits[rank - 1]!.place]! > ids[place]!
+        ) {
+          hits[rank] = hits[--rank]!;
+        }
+        hits[rank] = { place, distanceM };
         lastGap = gap;
       }
       return hits.length < count;
@@ -171,12 +180,10 @@ export class PlaceIndex implements PlaceSource<number> {
       });
     }
     if (hits.length < count) take(Infinity);
-    return hits
-      .sort((a, b) => a.distanceM - b.distanceM || (ids[a.place]! < ids[b.place]! ? -1 : 1))
-      .slice(0, count);
+    return hits.slice(0, count);
   }
 
-  /** The body of a `DirectoryReply`. */
+  /** The body of a `DirectoryReply`, good until the next call or edit. */
   toJson({ items, truncated, beyond }: Found<number>): Buffer {
     this.appendPins('{"items":', items);
     if (beyond) this.appendPins(',"beyond":', beyond);

@@ -1,4 +1,5 @@
 import { account } from './topics/account';
+import { careItems } from './topics/care-items';
 import { common } from './topics/common';
 import { gifts } from './topics/gifts';
 import { inbox } from './topics/inbox';
@@ -13,6 +14,7 @@ import { validation } from './topics/validation';
 
 export const TOPICS = {
   account,
+  careItems,
   common,
   gifts,
   inbox,

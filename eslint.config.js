@@ -34,7 +34,13 @@ const MISSING_IN_HERMES = [
 ].map((banned) => ({ ...banned, message: 'Hermes lacks this.' }));
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{ios,android,public}/', '**/*.generated.*', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'apps/mobile/{ios,android,public}/',
+    '**/*.generated.*',
+    'test-results/',
+  ]),
   expo,
   {
     // The compiler already checks these, and they parse every dependency to do it again.

@@ -74,18 +74,16 @@ async function useTheApp({ user, headers }: Awaited<ReturnType<typeof signUpOwne
     notes: 'Private notes',
     birthDate: '2025-01-01',
   };
-  await standIn.database
-    .insert(pets)
-    .values({
-      ...pet,
-      userId: user.id,
-      species: 'cat',
-      sex: 'f',
-      birthEstimated: false,
-      createdAt: 0,
-      stamp: 1,
-      version: 1,
-    });
+  await standIn.database.insert(pets).values({
+    ...pet,
+    userId: user.id,
+    species: 'cat',
+    sex: 'f',
+    birthEstimated: false,
+    createdAt: 0,
+    stamp: 1,
+    version: 1,
+  });
   const places = await addProviders(standIn, [{}]);
   const gift = await addGift(standIn, places);
   const post = (url: string, payload: object) =>

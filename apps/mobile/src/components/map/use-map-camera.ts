@@ -16,7 +16,9 @@ function outliersOf({ countrywide, results }: MapSearch): Pin[] | undefined {
   // Saved places beyond the radius may only mean that the area has yet to load.
   if (!countrywide && results.phase === 'loading') return undefined;
   if (!nearest || !(countrywide || results.beyond)) return [];
-  return results.pins.slice(0, MATCHES_FRAMED).filter((pin) => metresBetween(nearest, pin) <= FRAMED_SPREAD_M);
+  return results.pins
+    .slice(0, MATCHES_FRAMED)
+    .filter((pin) => metresBetween(nearest, pin) <= FRAMED_SPREAD_M);
 }
 
 function frameOf(search: MapSearch): CameraRequest {
@@ -51,7 +53,10 @@ export function useMapCamera(search: MapSearch, selected: Pin | undefined): MapC
 
   const seen = {
     subject: [link.radiusKm, link.q, link.giftId].join(),
-    outliers: outliersOf(search)?.map(({ id }) => id).join() ?? last.outliers,
+    outliers:
+      outliersOf(search)
+        ?.map(({ id }) => id)
+        .join() ?? last.outliers,
     centre: [origin.position.lat, origin.position.lng].join(),
     selection: selected?.id ?? '',
   };
@@ -62,7 +67,8 @@ export function useMapCamera(search: MapSearch, selected: Pin | undefined): MapC
       !pannedTo || (origin.kind === 'chosen' && metresBetween(pannedTo, origin.position) > SAME_SPOT_M);
     if (selected) {
       if (changed('selection')) setCamera({ reveal: selected });
-    } else if (changed('subject') || changed('outliers') || (changed('centre') && wasSentElsewhere)) reframe();
+    } else if (changed('subject') || changed('outliers') || (changed('centre') && wasSentElsewhere))
+      reframe();
   }
 
   return { camera, pannedTo, onPan: setPannedTo, reframe };

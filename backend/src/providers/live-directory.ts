@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { type Pin, type PinFacts, toPin } from '@petcare/domain/directory/pin';
 import { type Holiday, holidayCalendar } from '@petcare/domain/hours/holidays';
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database } from '../database/database';
@@ -11,8 +11,10 @@ import { holidays, providerChanges, providers } from './tables';
 
 // Requests are answered between batches.
 const BATCH_ROWS = 250;
-// Past this, reading the whole table in order is cheaper than holding the ids.
+// Past this, the whole table is read again.
 const MOST_CHANGES = 20_000;
+const UUID_LENGTH = 36;
+const EACH_UUID = new RegExp(`.{${UUID_LENGTH}}`, 'g');
 
 const PIN_COLUMNS = {
   id: providers.id,
@@ -91,29 +93,33 @@ export class LiveDirectory {
   private async reload(ids: string[]): Promise<void> {
     for (let start = 0; start < ids.length; start += BATCH_ROWS) {
       const batch = ids.slice(start, start + BATCH_ROWS);
-      const rows = await this.readRows(inArray(providers.id, batch));
+      const pins = await this.readPins(batch);
       for (const id of batch) this.places.remove(id);
-      for (const pin of this.toPins(rows)) this.places.put(pin);
+      for (const pin of pins) this.places.put(pin);
     }
   }
 
+  /** Reads neighbours together, so that they lie together in memory, where a search meets them together. */
   private async *allPins(): AsyncGenerator<Pin[]> {
-    let rows = await this.readRows();
-    while (rows.length > 0) {
-      yield this.toPins(rows);
-      rows = await this.readRows(gt(providers.id, rows.at(-1)!.id));
-    }
+    const { id, lat, lng, active } = providers;
+    // One string takes a fraction of the memory that a row for each id would.
+    const [all] = await this.database
+      .select({ ids: sql<string | null>`string_agg(${id}::text, '' order by floor(${lat} * 50), ${lng})` })
+      .from(providers)
+      .where(eq(active, true));
+    const ids = all?.ids ?? '';
+    for (let start = 0; start < ids.length; start += BATCH_ROWS * UUID_LENGTH)
+      yield await this.readPins(ids.slice(start, start + BATCH_ROWS * UUID_LENGTH).match(EACH_UUID)!);
   }
 
-  private async readRows(where?: SQL): Promise<PinFacts[]> {
+  private async readPins(ids: string[]): Promise<Pin[]> {
     // The embedded database answers without giving the event loop a turn.
     await setImmediate();
-    return this.database
+    const rows = await this.database
       .select(PIN_COLUMNS)
       .from(providers)
-      .where(and(eq(providers.active, true), where))
-      .orderBy(providers.id)
-      .limit(BATCH_ROWS);
+      .where(and(eq(providers.active, true), sql`${providers.id} = any (${sql.param(ids)}::uuid[])`));
+    return this.toPins(rows);
   }
 
   /** The table's checks should stop any bad row. One that gets past them must not take the map down. */

@@ -23,7 +23,11 @@ export const providerRoutes: FastifyPluginAsyncZod<Context> = async (
   server,
   { database, directory, now },
 ) => {
-  await server.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(fastifyCompress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 9 },
+    globalDecompression: false,
+  });
   const tags = ['Providers'];
 
   server.get(

@@ -141,8 +141,10 @@ export class PlaceIndex implements PlaceSource<number> {
 
     const offer = (slot: number): void => {
       if ((mayHaveWords && !hasBit(mayHaveWords, slot)) || !accepts(slot)) return;
-      const gap =
-        (points[slot * 3]! - x) ** 2 + (points[slot * 3 + 1]! - y) ** 2 + (points[slot * 3 + 2]! - z) ** 2;
+      const dx = points[slot * 3]! - x;
+      const dy = points[slot * 3 + 1]! - y;
+      const dz = points[slot * 3 + 2]! - z;
+      const gap = dx * dx + dy * dy + dz * dz;
       if (gap <= reach) queue.push(slot, gap);
     };
     /** Takes the offered places that are nearer than `limit`, and says whether more are needed. */

@@ -26,8 +26,10 @@ class Cell {
 
   gapTo(point: Point): number {
     let gap = 0;
-    for (let axis = 0; axis < 3; axis++)
-      gap += Math.max(0, this.box[axis]! - point[axis]!, point[axis]! - this.box[axis + 3]!) ** 2;
+    for (let axis = 0; axis < 3; axis++) {
+      const outside = Math.max(0, this.box[axis]! - point[axis]!, point[axis]! - this.box[axis + 3]!);
+      gap += outside * outside;
+    }
     return gap;
   }
 }

@@ -10,8 +10,6 @@ const UNCOMPILED_PACKAGES = [
   '@rnmapbox',
   '@shopify/flash-list',
   'uuid',
-  'kdbush',
-  'flatbush',
   'flatqueue',
 ];
 

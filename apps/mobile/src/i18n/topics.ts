@@ -3,6 +3,7 @@ import { careItems } from './topics/care-items';
 import { common } from './topics/common';
 import { gifts } from './topics/gifts';
 import { inbox } from './topics/inbox';
+import { pets } from './topics/pets';
 import { profile } from './topics/profile';
 import { map } from './topics/map';
 import { places } from './topics/places';
@@ -18,6 +19,7 @@ export const TOPICS = {
   common,
   gifts,
   inbox,
+  pets,
   profile,
   map,
   places,

@@ -28,6 +28,11 @@ jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

@@ -15,12 +15,16 @@ export const backupHeaderSchema = z.object({
 
 export type BackupHeader = z.infer<typeof backupHeaderSchema>;
 
-/** Each table of data, with the quoted columns that can be written. */
+/**
+ * Each table of data, with the quoted columns that can be written. `provider_changes` is not one: it holds
+ * transaction ids, which mean nothing in another database.
+ */
 export async function dataTables(database: Database): Promise<Map<string, string>> {
   const { rows } = await database.execute<{ name: string; columns: string }>(sql`
     select relname::text as name, string_agg(quote_ident(attname), ', ' order by attnum) as columns
     from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = current_schema()::regnamespace and relkind = 'r' and relname <> 'schema_version'
+    where relnamespace = current_schema()::regnamespace and relkind = 'r'
+      and relname not in ('schema_version', 'provider_changes')
       and attnum > 0 and not attisdropped and attgenerated = ''
       and not exists (select from pg_depend where objid = pg_class.oid and deptype = 'e')
     group by relname order by relname`);

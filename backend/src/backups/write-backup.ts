@@ -13,6 +13,10 @@ import { type BackupHeader, dataTables } from './backup-format';
 // Small, because a row can hold a photo.
 const ROWS_PER_LINE = 100;
 
+// JSON allows these two unescaped, but Node's line reader ends a line at them in later versions.
+const escapeSeparators = (json: string): string =>
+  json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+
 async function readHeader(snapshot: Database): Promise<BackupHeader> {
   const version = await schemaVersion(snapshot);
   if (version === 0) throw new OperatorError('This database is empty. Check DATA_DIR or DATABASE_URL.');
@@ -41,7 +45,7 @@ export async function writeBackup(database: Database, file: string): Promise<num
         );
         if (rows.length === 0) break;
         count += rows.length;
-        yield `${table}\t[${rows.map(({ json }) => json).join(',')}]\n`;
+        yield `${table}\t[${rows.map(({ json }) => escapeSeparators(json)).join(',')}]\n`;
       }
       await snapshot.execute(sql`close copied`);
     }

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { SignedInOnly } from '@/components/account/signed-in-only';
 import { BackHeader } from '@/components/controls/headers';
 import { Page } from '@/components/controls/page';
-import { FailurePanel, LoadingPanel, StatePanel } from '@/components/controls/state-panel';
-import { refreshCare, useCare } from '@/stores/care-store';
+import { StatePanel } from '@/components/controls/state-panel';
+import { useCare } from '@/stores/care-store';
+
+import { StoreOpening } from './store-opening';
 
 function Reason(): ReactElement {
   const { t } = useTranslation();
-  const { phase, known, syncing, syncFailure } = useCare();
-  if (phase === 'newer') return <StatePanel icon="warning" tone="warning" title={t('careItems.updateApp')} />;
-  if (phase === 'unreadable' || (!known && syncFailure))
-    return <FailurePanel failure={syncFailure} onRetry={refreshCare} />;
-  if (!known || syncing) return <LoadingPanel />;
+  const { known, syncing } = useCare();
+  if (!known || syncing) return <StoreOpening />;
   return (
     <StatePanel
       icon="pet"
